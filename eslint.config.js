@@ -1,0 +1,70 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+const featureNames = readdirSync(path.join(__dirname, 'src/features'));
+// These features show parts of others, which they import through index.js.
+const COMPOSING_FEATURES = ['today', 'trends', 'settings'];
+const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
+
+// Imports run one way: domain ← storage ← sync ← shared ← features ← navigation ← entry points.
+const importZones = [
+  { target: ['index.js', 'src', 'domain', 'functions'], from: ['dev', 'test', 'bench'] },
+  { target: ['domain', 'functions'], from: 'src' },
+  { target: ['domain', 'src'], from: 'functions' },
+  { target: 'src/storage', from: 'src', except: ['storage'] },
+  { target: 'src/sync', from: 'src', except: ['storage', 'sync'] },
+  { target: 'src/shared', from: 'src', except: ['storage', 'sync', 'shared'] },
+  { target: ['src/App.jsx', 'src/navigation', 'src/features'], from: 'src/services' },
+  { target: ['src/features', 'src/services'], from: 'src/navigation' },
+  ...featureNames.map((name) => ({
+    target: `src/features/${name}`,
+    from: 'src/features',
+    except: [name, ...(COMPOSING_FEATURES.includes(name) ? featureNames.map((other) => `${other}/index.js`) : [])],
+  })),
+];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/']),
+  expoConfig,
+  {
+    settings: {
+      'import/resolver': {
+        typescript: { project: 'jsconfig.json', extensions: ['.js', '.jsx', '.ios.js', '.json', '.ts', '.tsx'] },
+      },
+    },
+    rules: {
+      'import/named': 'error',
+      'import/export': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          pathGroups: [
+            { pattern: '@/**', group: 'internal' },
+            { pattern: '@plateline/*', group: 'external' },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+    },
+  },
+  { ignores: TEST_FILES, rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] } },
+  {
+    files: ['domain/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo', 'expo-*', 'firebase*', 'node:*'] }] },
+  },
+  {
+    files: [...TEST_FILES, '{functions,dev,bench,plugins,.ci}/**', '*.config.js'],
+    languageOptions: { globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+]);
