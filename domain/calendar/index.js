@@ -1,0 +1,2 @@
+export * from './dateLabels.js';
+export * from './dates.js';

@@ -1,0 +1,3 @@
+export * from './amountLabels.js';
+export * from './entries.js';
+export * from './macros.js';

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { createRecordSchema, idSchema, instantSchema, nameSchema } from './fields.js';
+
+export const agentAccessSchema = z.enum(['read', 'write']);
+
+// Token hashes are stored in a server-only collection, not in the link that the owner can read.
+export const agentLinkSchema = createRecordSchema({
+  label: nameSchema,
+  access: agentAccessSchema,
+  lastSeen: instantSchema.nullable(),
+  revoked: z.boolean(),
+});
+
+const recordSnapshotSchema = z.looseObject({ id: idSchema, updatedAt: instantSchema });
+
+// One write call through a link. `createdAt` is the time of the call; `before` is null for a created record.
+export const agentChangeSchema = createRecordSchema({
+  linkId: idSchema,
+  tool: z.string(),
+  records: z.array(
+    z.object({ collection: z.string(), before: recordSnapshotSchema.nullable(), after: recordSnapshotSchema }),
+  ),
+});

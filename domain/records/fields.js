@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { MAX_NAME_LENGTH } from '../limits.js';
+
+// An id is one Firestore path segment and part of a storage key, so it never contains a slash.
+export const idSchema = z.string().regex(/^(?!__)[\w-]{1,128}$/);
+export const dateSchema = z.iso.date();
+export const timeSchema = z.iso.time({ precision: -1 });
+export const instantSchema = z.iso.datetime();
+export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+
+export function createRangeSchema({ min, max }) {
+  return z.number().min(min).max(max);
+}
+
+/** Adds the sync fields to `shape`. Parsing drops unlisted fields, including the server's `syncedAt`. */
+export function createRecordSchema(shape) {
+  return z.object({
+    id: idSchema,
+    ...shape,
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
+    writerId: z.string().min(1).max(128),
+    deleted: z.boolean(),
+  });
+}

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { createRangeSchema, createRecordSchema } from './fields.js';
+
+export const unitsSchema = z.enum(['kg', 'lb']);
+export const sexSchema = z.enum(['f', 'm']);
+export const goalSchema = z.enum(['lose', 'maintain', 'gain']);
+
+export const profileSchema = createRecordSchema({
+  units: unitsSchema,
+  sex: sexSchema,
+  heightCm: createRangeSchema(LIMITS.heightCm),
+  goal: goalSchema,
+  // Unsigned: the goal supplies the sign.
+  rateKgPerWeek: createRangeSchema(LIMITS.rateKgPerWeek),
+  proteinGPerKg: createRangeSchema(LIMITS.proteinGPerKg),
+  tz: z.string().min(1).max(64),
+  healthSync: z.boolean(),
+});

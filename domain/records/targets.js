@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { createRangeSchema, createRecordSchema, dateSchema } from './fields.js';
+
+// The id is `effectiveFrom`.
+export const targetsSchema = createRecordSchema({
+  effectiveFrom: dateSchema,
+  kcal: createRangeSchema(LIMITS.targetKcal).int(),
+  proteinG: createRangeSchema(LIMITS.targetProteinG).int(),
+  mode: z.enum(['provisional', 'adaptive']),
+  tdeeKcal: z.number().nullable(),
+});

@@ -1,0 +1,32 @@
+import { clamp } from 'es-toolkit';
+import { LIMITS } from '../limits.js';
+import { KCAL_PER_KG } from './expenditure.js';
+
+const GOAL_SIGNS = { lose: -1, maintain: 0, gain: 1 };
+
+export function getSignedRateKg({ goal, rateKgPerWeek }) {
+  return GOAL_SIGNS[goal] * rateKgPerWeek;
+}
+
+/** The daily surplus (positive) or deficit (negative) that the goal's weekly rate needs. */
+export function calculateGoalOffsetKcal(profile) {
+  return (getSignedRateKg(profile) * KCAL_PER_KG) / 7;
+}
+
+export function clampTargetKcal(kcal) {
+  return clamp(Math.round(kcal), LIMITS.targetKcal.min, LIMITS.targetKcal.max);
+}
+
+export function calculateProteinTarget({ weightKg, proteinGPerKg }) {
+  return Math.round(weightKg * proteinGPerKg);
+}
+
+/** The targets that an estimate with a `tdeeKcal` supports, before the review's weekly limit. */
+export function calculateAdaptiveTargets({ tdeeKcal, trendKg }, profile) {
+  const unclampedKcal = tdeeKcal + calculateGoalOffsetKcal(profile);
+  return {
+    kcal: clampTargetKcal(unclampedKcal),
+    proteinG: calculateProteinTarget({ weightKg: trendKg, proteinGPerKg: profile.proteinGPerKg }),
+    unclampedKcal,
+  };
+}

@@ -1,0 +1,4 @@
+export * from './adaptiveTargets.js';
+export * from './dailyIntakes.js';
+export * from './expenditure.js';
+export * from './targetsHistory.js';

@@ -1,0 +1,13 @@
+export const KG_PER_LB = 0.45359237;
+export const GRAMS_PER_OUNCE = 28.349523125;
+export const CM_PER_INCH = 2.54;
+
+// Records hold unrounded kilograms. `units` ('kg' or 'lb') applies only to input and display.
+
+export function convertToKg(value, units) {
+  return units === 'lb' ? value * KG_PER_LB : value;
+}
+
+export function convertFromKg(kg, units) {
+  return units === 'lb' ? kg / KG_PER_LB : kg;
+}

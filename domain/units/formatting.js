@@ -1,0 +1,26 @@
+import { memoize, round } from 'es-toolkit';
+import { convertFromKg } from './conversions.js';
+
+const getNumberFormat = memoize((maximumFractionDigits) => new Intl.NumberFormat('en-US', { maximumFractionDigits }));
+
+/** Display text with thousands separators and no trailing zeros. */
+export function formatNumber(value, maxDecimalCount = 0) {
+  // Adding 0 turns -0 into 0.
+  return getNumberFormat(maxDecimalCount).format(round(value, maxDecimalCount) + 0);
+}
+
+export function formatSignedNumber(value, maxDecimalCount = 0) {
+  const magnitude = formatNumber(Math.abs(value), maxDecimalCount);
+  if (magnitude === '0') return magnitude;
+  return `${value > 0 ? '+' : '−'}${magnitude}`;
+}
+
+/** The initial text of a number field; `parseNumber` reads it back. Null gives an empty field. */
+export function formatInputNumber(value, maxDecimalCount = 2) {
+  return value === null ? '' : String(round(value, maxDecimalCount));
+}
+
+/** A body weight or load with its unit, such as "181.4 lb". */
+export function formatMass(kg, units, maxDecimalCount = 2) {
+  return `${formatNumber(convertFromKg(kg, units), maxDecimalCount)} ${units}`;
+}

@@ -1,0 +1,2 @@
+export * from './outliers.js';
+export * from './trend.js';
