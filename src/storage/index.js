@@ -1,0 +1,4 @@
+export { openJournal } from './journal.js';
+export { removeSyncedRecords } from './removeSyncedRecords.js';
+export { StorageReadError } from './storedValues.js';
+export { createUserStorage } from './userStorage.js';

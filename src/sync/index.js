@@ -1,0 +1,1 @@
+export { startSync } from './startSync.js';

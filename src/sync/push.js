@@ -1,0 +1,46 @@
+import { isNewerVersion } from '@plateline/domain';
+import { chunk, isEqual } from 'es-toolkit';
+
+const PUSH_CONCURRENCY = 20;
+
+export function listPendingItems(journal) {
+  return journal.store.getState().unsentItems.filter((item) => item.syncState === 'pending');
+}
+
+/** Returns the update that records the server's answer for one pushed record. */
+async function pushItem(remote, { collection, record }) {
+  const isUnchanged = (slot) => isEqual(slot.record, record);
+  const reference = { collection, id: record.id };
+
+  try {
+    const serverRecord = await remote.writeIfNewer(collection, record);
+    const isSettled = (slot) => isUnchanged(slot) || isNewerVersion(serverRecord, slot.record);
+    return {
+      ...reference,
+      getNextSlot: (slot) => (isSettled(slot) ? { record: serverRecord, syncState: 'synced' } : null),
+    };
+  } catch (error) {
+    if (error.code !== 'permission-denied') throw error;
+    return { ...reference, getNextSlot: (slot) => (isUnchanged(slot) ? { record, syncState: 'failed' } : null) };
+  }
+}
+
+/**
+ * Sends every pending record, each in its own transaction so that a refused record blocks no other.
+ * Rejects when the server is unreachable; the unsent records stay pending.
+ */
+export async function pushPendingRecords({ journal, remote }) {
+  for (const items of chunk(listPendingItems(journal), PUSH_CONCURRENCY)) {
+    const outcomes = await Promise.allSettled(items.map((item) => pushItem(remote, item)));
+    await journal.updateSlots(outcomes.filter(({ status }) => status === 'fulfilled').map(({ value }) => value));
+
+    const failure = outcomes.find(({ status }) => status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+}
+
+export function requeueFailedRecords(journal) {
+  const getNextSlot = (slot) => (slot.syncState === 'failed' ? { record: slot.record, syncState: 'pending' } : null);
+  const { unsentItems } = journal.store.getState();
+  return journal.updateSlots(unsentItems.map(({ collection, record }) => ({ collection, id: record.id, getNextSlot })));
+}
