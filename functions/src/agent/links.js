@@ -1,0 +1,6 @@
+export function createAgentLink() {
+  return {};
+}
+export function revokeAgentLink() {
+  return {};
+}

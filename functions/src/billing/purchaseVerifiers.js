@@ -1,0 +1,4 @@
+export function createPurchaseVerifiers() {
+  return {};
+}
+export const billingSecrets = [];

@@ -1,0 +1,52 @@
+import { once } from 'es-toolkit';
+import { HttpsError, onCall, onRequest } from 'firebase-functions/https';
+import { deleteAccount } from './account/deleteAccount.js';
+import { createAgentLink, revokeAgentLink } from './agent/links.js';
+import { verifyPurchase } from './billing/verifyPurchase.js';
+import { answerCoachMessage } from './coach/answerCoachMessage.js';
+import { searchFood } from './foodDatabase/searchFood.js';
+import { createServerJournal } from './journal/serverJournal.js';
+import { createPairingCode } from './oauth/pairingCodes.js';
+import { runReview } from './review/runReview.js';
+
+/**
+ * Defines every Cloud Function. `createDependencies` runs at the first request, because secrets have no value earlier.
+ * A callable's handler receives `(data, context)`, where `context` is the dependencies plus the caller's `userId` and
+ * `journal`.
+ */
+export function createFunctions({ createDependencies, secrets = [] }) {
+  const getDependencies = once(createDependencies);
+  const commonOptions = { region: 'us-central1', memory: '512MiB', secrets };
+
+  function defineCallable(handler, { allowsDeletedUser = false, ...options } = {}) {
+    return onCall({ ...commonOptions, ...options }, async ({ auth, data }) => {
+      if (!auth) throw new HttpsError('unauthenticated', 'A valid Firebase ID token is required.');
+      const context = { ...getDependencies(), userId: auth.uid, idToken: auth.token };
+      const journal = createServerJournal(context);
+      if (!allowsDeletedUser) await journal.assertUserNotDeleted();
+      return handler(data, { ...context, journal });
+    });
+  }
+
+  // Imported on demand, so that the other functions start without the MCP and OAuth libraries.
+  const getAgentApp = once(async () => {
+    const { createAgentApp } = await import('./agent/agentApp.js');
+    return createAgentApp(getDependencies());
+  });
+
+  return {
+    searchFood: defineCallable(searchFood),
+    runReview: defineCallable(runReview),
+    createAgentLink: defineCallable(createAgentLink),
+    createPairingCode: defineCallable(createPairingCode),
+    revokeAgentLink: defineCallable(revokeAgentLink),
+    coach: defineCallable(answerCoachMessage, { timeoutSeconds: 90 }),
+    verifyPurchase: defineCallable(verifyPurchase),
+    // A deletion that failed midway is retried by a user who is already marked as deleted.
+    deleteAccount: defineCallable(deleteAccount, { allowsDeletedUser: true, timeoutSeconds: 300 }),
+    agent: onRequest({ ...commonOptions, invoker: 'public' }, async (request, response) => {
+      const handleRequest = await getAgentApp();
+      handleRequest(request, response);
+    }),
+  };
+}

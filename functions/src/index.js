@@ -1,0 +1,45 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { defineSecret, defineString } from 'firebase-functions/params';
+import { billingSecrets, createPurchaseVerifiers } from './billing/purchaseVerifiers.js';
+import { createFunctions } from './createFunctions.js';
+import { createFdcClient } from './foodDatabase/fdcClient.js';
+import { createLanguageModel } from './languageModel.js';
+
+const agentOrigin = defineString('AGENT_ORIGIN');
+const modelBaseUrl = defineString('MODEL_BASE_URL');
+const modelName = defineString('MODEL_NAME');
+const modelApiKey = defineSecret('MODEL_API_KEY');
+const fdcApiKey = defineSecret('FDC_API_KEY');
+const oauthJwks = defineSecret('OAUTH_JWKS');
+
+initializeApp();
+
+export const {
+  searchFood,
+  runReview,
+  createAgentLink,
+  createPairingCode,
+  revokeAgentLink,
+  agent,
+  coach,
+  verifyPurchase,
+  deleteAccount,
+} = createFunctions({
+  secrets: [modelApiKey, fdcApiKey, oauthJwks, ...billingSecrets],
+  createDependencies: () => ({
+    auth: getAuth(),
+    firestore: getFirestore(),
+    clock: { now: () => new Date() },
+    fdcClient: createFdcClient({ apiKey: fdcApiKey.value() }),
+    languageModel: createLanguageModel({
+      baseUrl: modelBaseUrl.value(),
+      modelName: modelName.value(),
+      apiKey: modelApiKey.value(),
+    }),
+    purchaseVerifiers: createPurchaseVerifiers(),
+    agentOrigin: agentOrigin.value(),
+    oauthJwks: JSON.parse(oauthJwks.value()),
+  }),
+});
