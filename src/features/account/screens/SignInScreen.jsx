@@ -1,0 +1,74 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { Banner, Button, FormField, Screen } from '@/shared/components';
+import { colors, spacing, textStyles } from '@/shared/theme';
+import { BrandMark } from '../components/BrandMark';
+import { PASSWORD_REQUIREMENT, useCredentialsForm } from '../hooks/useCredentialsForm';
+
+const SUBMIT_TITLES = { signIn: 'Sign in', createAccount: 'Create account', sendPasswordReset: 'Send reset link' };
+
+export function SignInScreen() {
+  const { form, action, selectAction, notice } = useCredentialsForm();
+  const isReset = action === 'sendPasswordReset';
+  const isNewAccount = action === 'createAccount';
+
+  return (
+    <Screen
+      maxWidth={440}
+      footer={<Button title={SUBMIT_TITLES[action]} isBusy={form.formState.isSubmitting} onPress={form.submit} />}
+    >
+      <View style={styles.introduction}>
+        <BrandMark size={64} />
+        <Text role="heading" style={textStyles.screenTitle}>
+          Plateline
+        </Text>
+        <Text style={styles.tagline}>
+          Food, training and weight in one journal, with targets that learn from your own numbers.
+        </Text>
+      </View>
+      <FormField
+        control={form.control}
+        name="email"
+        label="Email"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint={isReset ? 'send' : 'next'}
+        onSubmitEditing={isReset ? form.submit : () => form.setFocus('password')}
+      />
+      {!isReset && (
+        <FormField
+          control={form.control}
+          name="password"
+          label="Password"
+          hint={isNewAccount ? PASSWORD_REQUIREMENT : undefined}
+          secureTextEntry
+          autoCapitalize="none"
+          autoComplete={isNewAccount ? 'new-password' : 'current-password'}
+          enterKeyHint="done"
+          onSubmitEditing={form.submit}
+        />
+      )}
+      {notice && <Banner {...notice} />}
+      {action === 'signIn' ? (
+        <View style={styles.links}>
+          <Button isCompact variant="quiet" title="Create an account" onPress={() => selectAction('createAccount')} />
+          <Button
+            isCompact
+            variant="quiet"
+            title="Forgot password?"
+            onPress={() => selectAction('sendPasswordReset')}
+          />
+        </View>
+      ) : (
+        <Button isCompact variant="quiet" title="Back to sign in" onPress={() => selectAction('signIn')} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.sm, paddingTop: spacing.xxl, paddingBottom: spacing.md },
+  tagline: { ...textStyles.body, color: colors.textSecondary },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});

@@ -1,0 +1,9 @@
+import { Screen } from '@/shared/components';
+
+export function CoachChatScreen() {
+  return <Screen title="Coach" />;
+}
+export function useCoachDelivery() {}
+export function useUnreadMessageCount() {
+  return 0;
+}

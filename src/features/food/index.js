@@ -1,0 +1,4 @@
+export const foodScreens = {};
+export function EntryAmountSheet() {
+  return null;
+}

@@ -1,0 +1,4 @@
+export function useHealthSync() {}
+export function HealthBanner() {
+  return null;
+}

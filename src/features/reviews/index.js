@@ -1,0 +1,5 @@
+export const reviewScreens = {};
+export function useReviewSchedule() {}
+export function TodayReviewCard() {
+  return null;
+}

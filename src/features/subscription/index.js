@@ -1,0 +1,7 @@
+import { Screen } from '@/shared/components';
+
+export function PaywallTabScreen() {
+  return <Screen title="Coach" />;
+}
+export const subscriptionScreens = {};
+export function usePurchaseSync() {}

@@ -1,0 +1,5 @@
+import { Screen } from '@/shared/components';
+
+export function TodayScreen() {
+  return <Screen title="Today" />;
+}

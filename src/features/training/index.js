@@ -1,0 +1,6 @@
+import { Screen } from '@/shared/components';
+
+export function TrainingScreen() {
+  return <Screen title="Training" />;
+}
+export const trainingScreens = {};

@@ -1,0 +1,4 @@
+export const weightScreens = {};
+export function DayWeightRow() {
+  return null;
+}

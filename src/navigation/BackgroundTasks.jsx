@@ -1,0 +1,16 @@
+import { useRefusalToast, useTimeZoneSync } from '@/features/account';
+import { useCoachDelivery } from '@/features/coach';
+import { useHealthSync } from '@/features/health';
+import { useReviewSchedule } from '@/features/reviews';
+import { usePurchaseSync } from '@/features/subscription';
+
+/** Work that runs whichever screen is open. */
+export function BackgroundTasks() {
+  useRefusalToast();
+  useTimeZoneSync();
+  useReviewSchedule();
+  useCoachDelivery();
+  useHealthSync();
+  usePurchaseSync();
+  return null;
+}

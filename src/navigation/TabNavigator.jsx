@@ -1,0 +1,65 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CoachChatScreen, useUnreadMessageCount } from '@/features/coach';
+import { PaywallTabScreen } from '@/features/subscription';
+import { TodayScreen } from '@/features/today';
+import { TrainingScreen } from '@/features/training';
+import { TrendsScreen } from '@/features/trends';
+import { LoadingIndicator, RecoveryBoundary } from '@/shared/components';
+import { useCoachAccess } from '@/shared/hooks';
+import { colors, sizes, textStyles } from '@/shared/theme';
+import { BackgroundTasks } from './BackgroundTasks';
+
+const Tab = createBottomTabNavigator();
+const TAB_ICONS = { Today: Utensils, Training: Dumbbell, Coach: MessageCircle, Trends: ChartLine };
+
+function CoachTab() {
+  const { hasAccess, isLoading } = useCoachAccess();
+  if (isLoading) return <LoadingIndicator />;
+  return hasAccess ? <CoachChatScreen /> : <PaywallTabScreen />;
+}
+
+function getTabOptions(routeName, bottomInset) {
+  const Icon = TAB_ICONS[routeName];
+  return {
+    headerShown: false,
+    tabBarIcon: ({ color }) => <Icon size={sizes.icon} color={color} />,
+    tabBarAccessibilityLabel: `${routeName} tab`,
+    tabBarActiveTintColor: colors.accent,
+    tabBarInactiveTintColor: colors.textTertiary,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: textStyles.tabLabel,
+    tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent },
+    tabBarStyle: { height: sizes.primaryButton + bottomInset },
+  };
+}
+
+function renderScreenLayout({ children }) {
+  return <RecoveryBoundary>{children}</RecoveryBoundary>;
+}
+
+export function TabNavigator() {
+  const insets = useSafeAreaInsets();
+  const unreadCount = useUnreadMessageCount();
+  const unreadOptions =
+    unreadCount > 0 ? { tabBarBadge: unreadCount, tabBarAccessibilityLabel: `Coach tab, ${unreadCount} unread` } : {};
+
+  return (
+    <>
+      <BackgroundTasks />
+      <Tab.Navigator
+        screenOptions={({ route }) => getTabOptions(route.name, insets.bottom)}
+        screenLayout={renderScreenLayout}
+      >
+        <Tab.Screen name="Today" component={TodayScreen} />
+        <Tab.Screen name="Training" component={TrainingScreen} />
+        <Tab.Screen name="Coach" component={CoachTab} options={unreadOptions} />
+        <Tab.Screen name="Trends" component={TrendsScreen} />
+      </Tab.Navigator>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { Text } from 'react-native';
+import { textStyles } from '../theme';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onConfirm,
+  onClose,
+}) {
+  const buttons = (
+    <>
+      <Button title={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={onConfirm} />
+      <Button title={cancelLabel} variant="secondary" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <Sheet title={title} footer={buttons} onClose={onClose}>
+      <Text style={textStyles.body}>{message}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,101 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import X from 'lucide-react-native/icons/x';
+import { createContext, useContext, useEffect } from 'react';
+import { BackHandler, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layoutStyles, radius, sizes, spacing, textStyles } from '../theme';
+import { IconButton } from './IconButton';
+
+export const IsInSheetContext = createContext(false);
+// BottomSheet remounts its footer when `footerComponent` changes, so a fixed component reads the content from here.
+const FooterContentContext = createContext(null);
+
+function Backdrop(backdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.65}
+      accessible={false}
+    />
+  );
+}
+
+function Footer(footerProps) {
+  const content = useContext(FooterContentContext);
+  const insets = useSafeAreaInsets();
+
+  return (
+    <BottomSheetFooter {...footerProps}>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{content}</View>
+    </BottomSheetFooter>
+  );
+}
+
+/**
+ * A bottom sheet that is open while mounted, so its form starts fresh each time. `onClose` must unmount it.
+ * `footer` stays visible above the keyboard. The content renders in a portal, outside the screen's route context.
+ */
+export function Sheet({ title, subtitle, accessory, footer, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onClose]);
+
+  return (
+    <Portal>
+      <View aria-modal role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+        <FooterContentContext value={footer}>
+          <BottomSheet
+            accessible={false}
+            enablePanDownToClose
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + spacing.sm}
+            backdropComponent={Backdrop}
+            footerComponent={Footer}
+            style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
+            backgroundStyle={styles.background}
+            handleIndicatorStyle={styles.handle}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+              <View style={styles.content}>
+                <View style={layoutStyles.row}>
+                  <View style={layoutStyles.fill}>
+                    <Text role="heading" style={textStyles.title}>
+                      {title}
+                    </Text>
+                    {subtitle ? <Text style={textStyles.secondary}>{subtitle}</Text> : null}
+                  </View>
+                  {accessory}
+                  <IconButton icon={X} label="Close" onPress={onClose} />
+                </View>
+                <IsInSheetContext value>{children}</IsInSheetContext>
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContentContext>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    backgroundColor: colors.surface,
+    borderRadius: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handle: { backgroundColor: colors.textTertiary, width: spacing.xl },
+  content: { gap: spacing.md, paddingHorizontal: spacing.md },
+  footer: { gap: spacing.sm, padding: spacing.md, backgroundColor: colors.surface },
+});

@@ -1,0 +1,54 @@
+import { formatCalendarDate } from '@plateline/domain';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useStore } from 'zustand';
+import { useDeviceStatus } from '../hooks';
+import { useAccount } from '../state';
+import { Banner } from './Banner';
+
+function formatChangeCount(count) {
+  return count === 1 ? '1 change' : `${count} changes`;
+}
+
+/** Shows the most urgent storage or sync condition, and nothing when there is none. */
+export function SyncBanner() {
+  const { journal, sync } = useAccount();
+  const { unsentItems, cursors, writeError } = useStore(journal.store);
+  const syncError = useStore(sync.store, ({ error }) => error);
+  const { isOnline } = useDeviceStatus();
+  const failedCount = unsentItems.filter(({ syncState }) => syncState === 'failed').length;
+
+  if (writeError) {
+    return (
+      <Banner
+        tone="error"
+        message="This phone couldn’t store your latest changes. Free up some space before you close the app."
+        actionLabel="Try again"
+        onAction={journal.flush}
+      />
+    );
+  }
+  if (failedCount > 0) {
+    return (
+      <Banner
+        tone="error"
+        message={`Your account refused ${formatChangeCount(failedCount)}, kept on this phone only.`}
+        actionLabel="Try again"
+        onAction={sync.retry}
+      />
+    );
+  }
+  if (!isOnline || syncError) {
+    const detail =
+      unsentItems.length > 0 ? `${formatChangeCount(unsentItems.length)} will sync later.` : 'Logging still works.';
+    return (
+      <Banner icon={CloudOff} message={`${isOnline ? 'Can’t reach your account.' : 'You’re offline.'} ${detail}`} />
+    );
+  }
+  if (Object.values(cursors).some(({ backfillPosition }) => backfillPosition)) {
+    const oldestDate = cursors.foodEntries?.backfillPosition?.[0];
+    const progress = oldestDate ? `: back to ${formatCalendarDate(oldestDate, 'MMMM yyyy')} so far` : '';
+    return <Banner icon={CloudDownload} message={`Loading your history${progress}…`} />;
+  }
+  return null;
+}

@@ -1,0 +1,85 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useContext, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
+import { colors, layoutStyles, sizes, spacing, surfaceStyles, textStyles } from '../theme';
+import { FieldFrame } from './FieldFrame';
+import { IsInSheetContext } from './Sheet';
+
+/** `inputMode` 'decimal' or 'numeric' makes a number field: its keypad opens with the value selected. */
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  icon: Icon,
+  unit,
+  accessory,
+  style,
+  onBlur,
+  ...inputProps
+}) {
+  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const [isFocused, setIsFocused] = useState(false);
+  const isNumber = inputProps.inputMode === 'decimal' || inputProps.inputMode === 'numeric';
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <FieldFrame label={isLabelHidden ? null : label} hint={hint} error={error} style={style}>
+      <View style={[styles.box, isFocused && styles.focusedBox, error && styles.invalidBox]}>
+        {Icon && <Icon size={sizes.smallIcon} color={colors.textTertiary} />}
+        <Input
+          aria-label={label}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.textTertiary}
+          selectTextOnFocus={isNumber}
+          style={[styles.input, isNumber && textStyles.number]}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          {...inputProps}
+        />
+        {unit && <Text style={textStyles.secondary}>{unit}</Text>}
+        {accessory}
+      </View>
+    </FieldFrame>
+  );
+}
+
+/** A `TextField` bound to the field `name` of a react-hook-form `control`. */
+export function FormField({ control, name, ...textFieldProps }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      {...textFieldProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { ...surfaceStyles.inset, ...layoutStyles.row, paddingHorizontal: spacing.sm + spacing.xs },
+  focusedBox: { borderColor: colors.accent },
+  invalidBox: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: spacing.xxl,
+    paddingVertical: spacing.sm + spacing.xs,
+    fontSize: textStyles.body.fontSize,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+});

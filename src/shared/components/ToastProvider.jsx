@@ -1,0 +1,64 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, Text, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastContext } from '../state';
+import { colors, layoutStyles, radius, sizes, spacing, surfaceStyles, textStyles } from '../theme';
+import { Button } from './Button';
+
+const TOAST_DURATION_MS = 5000;
+const BAR_HEIGHT = sizes.primaryButton + spacing.md;
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  function handleAction() {
+    setToast(null);
+    return toast.onAction();
+  }
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        // Clears the tab bar and a button above it; with the keyboard open, only the button.
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom + BAR_HEIGHT }}
+          style={[styles.anchor, { bottom: insets.bottom + 2 * BAR_HEIGHT }]}
+        >
+          <Animated.View entering={FadeInDown.duration(150)} style={styles.toast}>
+            <View style={styles.message}>
+              <Text role="alert" numberOfLines={3} style={textStyles.secondaryStrong}>
+                {toast.message}
+              </Text>
+            </View>
+            {toast.actionLabel && <Button isCompact variant="quiet" title={toast.actionLabel} onPress={handleAction} />}
+          </Animated.View>
+        </KeyboardStickyView>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
+  toast: {
+    ...surfaceStyles.inset,
+    ...layoutStyles.row,
+    ...layoutStyles.boundedColumn,
+    backgroundColor: colors.surfaceTop,
+    borderRadius: radius.row,
+    paddingRight: spacing.xs,
+    boxShadow: '0 6px 24px rgba(0, 0, 0, 0.6)',
+  },
+  message: { flex: 1, padding: spacing.md },
+});

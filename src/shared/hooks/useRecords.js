@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { useStore } from 'zustand';
+import { useJournal } from '../state';
+
+const NO_RECORDS = [];
+
+/**
+ * The live result of a journal query (see `runQuery`), as `{ records, isLoading }`. `records` keeps its identity until
+ * the collection changes. While a changed query loads, `records` is empty, or the last result with `keepsPrevious`.
+ * A failed read goes to the nearest error boundary, so it never looks like an empty journal.
+ */
+export function useRecords(collection, query = {}, { keepsPrevious = false } = {}) {
+  const journal = useJournal();
+  const { showBoundary } = useErrorBoundary();
+  const records = useStore(journal.store, () => journal.peekRecords(collection, query));
+  const [, setLoadCount] = useState(0);
+  const [previousRecords, setPreviousRecords] = useState(NO_RECORDS);
+  const isLoading = records === null;
+  const serializedQuery = JSON.stringify(query);
+
+  if (keepsPrevious && records && records !== previousRecords) setPreviousRecords(records);
+
+  useEffect(() => {
+    if (!isLoading) return;
+    journal
+      .listRecords(collection, JSON.parse(serializedQuery))
+      .then(() => setLoadCount((count) => count + 1), showBoundary);
+  }, [journal, collection, serializedQuery, isLoading, showBoundary]);
+
+  return { records: records ?? previousRecords, isLoading };
+}
+
+/** Returns `{ record, isLoading }`; `record` is null while loading, for a missing record and for a null `id`. */
+export function useRecord(collection, id) {
+  const { records, isLoading } = useRecords(collection, { ids: id ? [id] : [] });
+  return { record: records[0] ?? null, isLoading };
+}
+
+/** Never null below the root navigator, which renders only once the profile is loaded. */
+export function useProfile() {
+  return useRecords('profile').records[0] ?? null;
+}

@@ -1,0 +1,3 @@
+export * from './surfaceStyles';
+export * from './textStyles';
+export * from './tokens';
