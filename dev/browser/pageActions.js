@@ -1,0 +1,29 @@
+/** A user's actions on a Playwright page, by accessible role and name. An open sheet is last in the document. */
+export function createPageActions(page) {
+  const tapControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last().click();
+  const typeText = (label, text) =>
+    page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).last().fill(text);
+  const waitForText = (text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
+  async function signIn({ email, password }) {
+    await typeText('Email', email);
+    await typeText('Password', password);
+    await tapControl('Sign in');
+  }
+
+  /** Taps one control of the dev panel, such as the switch "Offline" or the button "Sunday 18:01". */
+  async function tapDevControl(name, role = 'switch') {
+    await page.getByLabel('Open dev panel').click();
+    await tapControl(name, role);
+    await tapControl('Close dev panel');
+  }
+
+  return {
+    tapControl,
+    typeText,
+    waitForText,
+    signIn,
+    tapDevControl,
+    openTab: (name) => tapControl(new RegExp(`^${name} tab`), 'tab'),
+  };
+}

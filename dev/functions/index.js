@@ -1,0 +1,48 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onRequest } from 'firebase-functions/https';
+import { createFunctions } from '../../functions/src/createFunctions.js';
+import { createLanguageModel } from '../../functions/src/languageModel.js';
+import { AGENT_ORIGIN } from '../emulatorSettings.js';
+import { handleClockRequest, movableClock } from './clock.js';
+import { createDevFdcClient } from './fdc/devFdcClient.js';
+import { createScriptedModel } from './model/scriptedModel.js';
+import { createFakePurchaseVerifiers } from './purchaseVerifiers.js';
+
+const { MODEL_BASE_URL, MODEL_NAME, MODEL_API_KEY } = process.env;
+
+function generateJwks() {
+  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+  return { keys: [privateKey.export({ format: 'jwk' })] };
+}
+
+initializeApp();
+
+export const {
+  searchFood,
+  runReview,
+  createAgentLink,
+  createPairingCode,
+  revokeAgentLink,
+  agent,
+  coach,
+  verifyPurchase,
+  deleteAccount,
+} = createFunctions({
+  createDependencies: () => ({
+    auth: getAuth(),
+    firestore: getFirestore(),
+    clock: movableClock,
+    fdcClient: createDevFdcClient(process.env),
+    languageModel: MODEL_BASE_URL
+      ? createLanguageModel({ baseUrl: MODEL_BASE_URL, modelName: MODEL_NAME, apiKey: MODEL_API_KEY })
+      : createScriptedModel(),
+    purchaseVerifiers: createFakePurchaseVerifiers(movableClock),
+    agentOrigin: AGENT_ORIGIN,
+    oauthJwks: generateJwks(),
+  }),
+});
+
+export const setClock = onRequest({ cors: [/^http:\/\/(localhost|127\.0\.0\.1):\d+$/] }, handleClockRequest);

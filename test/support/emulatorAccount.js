@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+import { deleteApp } from 'firebase/app';
+import { createBackendServices } from '@/services/firebase/backendServices';
+import { adminAuth, adminFirestore, importRecords } from '../../dev/emulatorAdmin';
+import { connectEmulatorClient } from '../../dev/emulatorClient';
+import { setServerClock } from '../../dev/serverClock';
+import { createOffsetClock } from '../../dev/standIns/clock';
+import { createServerJournal } from '../../functions/src/journal/serverJournal';
+import { buildAccountRecords, NOW } from './builders';
+
+const clientApps = [];
+const serverClock = createOffsetClock();
+
+afterAll(async () => {
+  await Promise.all(clientApps.map(deleteApp));
+  await adminFirestore.terminate();
+});
+
+/** Moves the clock of the Functions emulator and of every `context` below. */
+export async function setServerNow(instant) {
+  serverClock.setOffset(await setServerClock(new Date(instant).toISOString()));
+}
+
+/** The production backend services on a new, signed-out client. */
+export function connectBackendServices() {
+  const client = connectEmulatorClient({ appName: randomUUID() });
+  clientApps.push(client.app);
+  return createBackendServices(client);
+}
+
+/**
+ * Creates an account in the emulators, with the options of `renderApp`, and signs a client in. `callFunction` calls the
+ * Functions emulator as that user; `context` is for calling a handler in this process with other dependencies.
+ */
+export async function createEmulatorAccount({ now = NOW, profile, records } = {}) {
+  const login = { email: `${randomUUID()}@example.com`, password: 'test-password' };
+  const { uid: userId } = await adminAuth.createUser(login);
+  const backendServices = connectBackendServices();
+  await Promise.all([
+    importRecords(userId, buildAccountRecords({ userId, profile, records })),
+    backendServices.auth.signIn(login),
+    setServerNow(now),
+  ]);
+
+  const dependencies = { auth: adminAuth, firestore: adminFirestore, clock: serverClock, userId };
+  const journal = createServerJournal(dependencies);
+  const writeRecord = (collection, fields) =>
+    journal.runTransaction(async (transaction) =>
+      transaction.writeRecord(collection, fields, await transaction.getVersion(collection, fields.id)),
+    );
+
+  return {
+    userId,
+    login,
+    backendServices,
+    callFunction: backendServices.callFunction,
+    server: { ...journal, writeRecord },
+    context: { ...dependencies, journal },
+  };
+}
