@@ -1,0 +1,36 @@
+import { deburr, memoize, uniq } from 'es-toolkit';
+import pluralize from 'pluralize';
+import { AMERICAN_NAMES } from './americanNames.js';
+
+const WORD_PATTERN = /\d+\.\d+|[\p{L}\p{M}\p{N}]+/gu;
+
+// The library's general rules give "cooky", "quich" and "molass".
+pluralize.addSingularRule(/(blondie|brioche|brownie|calorie|cookie|hoagie|mousse|quiche|smoothie|veggie)s$/i, '$1');
+pluralize.addSingularRule(/(chill?i|pierogi)es$/i, '$1');
+pluralize.addUncountableRule('molasses');
+
+// The library tries dozens of patterns on each word, and a journal repeats few distinct plurals.
+const getCachedSingular = memoize((word) => pluralize.singular(word));
+
+export function singularizeWord(word) {
+  return word.length > 2 && word.endsWith('s') ? getCachedSingular(word) : word;
+}
+
+/** The words of `text` in any script, in lower case, without apostrophes or Latin accents. */
+export function splitWords(text) {
+  return deburr(text.normalize('NFKC').toLowerCase()).replace(/['’]/g, '').match(WORD_PATTERN) ?? [];
+}
+
+/** The distinct search tokens of a food name or a query, in order: its words in the singular and in American English. */
+export function tokenizeFoodText(text) {
+  const words = splitWords(text);
+  const singulars = words.map(singularizeWord);
+  const tokens = [];
+  for (let index = 0; index < words.length; index += 1) {
+    const phrase = AMERICAN_NAMES.get(`${singulars[index]} ${singulars[index + 1]}`);
+    const term = phrase ?? AMERICAN_NAMES.get(words[index]) ?? AMERICAN_NAMES.get(singulars[index]) ?? singulars[index];
+    tokens.push(...term.split(' '));
+    if (phrase) index += 1;
+  }
+  return uniq(tokens);
+}
