@@ -45,12 +45,14 @@ export function createRecordReader(userReference, fetchSnapshot) {
     );
   }
 
-  async function assertUserNotDeleted() {
-    const marker = await fetchSnapshot(
-      userReference.firestore.collection(DELETED_USERS_COLLECTION).doc(userReference.id),
-    );
-    if (marker.exists) throw new HttpsError('unauthenticated', 'The account has been deleted.');
+  async function isUserDeleted() {
+    const markerReference = userReference.firestore.collection(DELETED_USERS_COLLECTION).doc(userReference.id);
+    return (await fetchSnapshot(markerReference)).exists;
   }
 
-  return { getVersion, getRecord, getProfile, listRecords, listRecordsBetween, assertUserNotDeleted };
+  async function assertUserNotDeleted() {
+    if (await isUserDeleted()) throw new HttpsError('unauthenticated', 'The account has been deleted.');
+  }
+
+  return { getVersion, getRecord, getProfile, listRecords, listRecordsBetween, isUserDeleted, assertUserNotDeleted };
 }

@@ -1,14 +1,43 @@
 import { randomUUID } from 'node:crypto';
 import { createNextVersion } from '@plateline/domain';
 import { FieldValue } from 'firebase-admin/firestore';
+import { runWithPreconditions } from './optimisticTransaction.js';
 import { createRecordReader } from './recordReader.js';
 import { getRecordReference, getUserReference } from './references.js';
 
 const SERVER_WRITER_ID = 'server';
 
-/** One user's journal on the server. Every server write to it goes through `runTransaction`. */
+/** One user's journal on the server. Every server write to it is a `writeRecord` in one of its transactions. */
 export function createServerJournal({ firestore, clock, userId }) {
   const userReference = getUserReference(firestore, userId);
+
+  function createRecordWriter(writeDocument) {
+    // Consecutive milliseconds make `createdAt` keep the order of the writes.
+    let nextWriteMs = clock.now().getTime();
+
+    /** `previous` is the version read in this transaction, or null for a new record. Returns the written record. */
+    return function writeRecord(collection, fields, previous = null, { isLowPriority = false } = {}) {
+      const id = previous?.id ?? fields.id ?? randomUUID();
+      const record = createNextVersion({
+        collection,
+        previous,
+        fields: { ...fields, id },
+        now: new Date(nextWriteMs++),
+        writerId: SERVER_WRITER_ID,
+        isLowPriority,
+      });
+      writeDocument(getRecordReference(userReference, collection, id), {
+        ...record,
+        syncedAt: FieldValue.serverTimestamp(),
+      });
+      return record;
+    };
+  }
+
+  // Both kinds of transaction lock the deletion marker, so that a write racing with account deletion recreates nothing.
+  function createLockingReader(firestoreTransaction) {
+    return createRecordReader(userReference, (source) => firestoreTransaction.get(source));
+  }
 
   /**
    * Runs `operation(transaction)`, which Firestore may repeat and in which all reads precede all writes.
@@ -16,32 +45,24 @@ export function createServerJournal({ firestore, clock, userId }) {
    */
   function runTransaction(operation) {
     return firestore.runTransaction(async (firestoreTransaction) => {
-      // Consecutive milliseconds make `createdAt` keep the order of the writes.
-      let nextWriteMs = clock.now().getTime();
-
-      /** `previous` is the version read in this transaction, or null for a new record. Returns the written record. */
-      function writeRecord(collection, fields, previous = null) {
-        const id = previous?.id ?? fields.id ?? randomUUID();
-        const record = createNextVersion({
-          collection,
-          previous,
-          fields: { ...fields, id },
-          now: new Date(nextWriteMs++),
-          writerId: SERVER_WRITER_ID,
-        });
-        firestoreTransaction.set(getRecordReference(userReference, collection, id), {
-          ...record,
-          syncedAt: FieldValue.serverTimestamp(),
-        });
-        return record;
-      }
-
-      const reader = createRecordReader(userReference, (source) => firestoreTransaction.get(source));
-      // Checked inside the transaction, so that a write racing with account deletion cannot recreate data.
+      const reader = createLockingReader(firestoreTransaction);
+      const writeRecord = createRecordWriter((reference, data) => firestoreTransaction.set(reference, data));
       await reader.assertUserNotDeleted();
       return operation({ ...reader, writeRecord, firestoreTransaction });
     });
   }
 
-  return { ...createRecordReader(userReference, (source) => source.get()), runTransaction };
+  /**
+   * Like `runTransaction`, for writes that often run in parallel; see `runWithPreconditions`. It guards only the
+   * documents that it writes. Server-only documents go through `transaction.fetchSnapshot` and `writeDocument`.
+   */
+  function runOptimisticTransaction(operation) {
+    return runWithPreconditions(firestore, async ({ fetchSnapshot, writeDocument, firestoreTransaction }) => {
+      const reader = createRecordReader(userReference, fetchSnapshot);
+      await createLockingReader(firestoreTransaction).assertUserNotDeleted();
+      return operation({ ...reader, writeRecord: createRecordWriter(writeDocument), fetchSnapshot, writeDocument });
+    });
+  }
+
+  return { ...createRecordReader(userReference, (source) => source.get()), runTransaction, runOptimisticTransaction };
 }
