@@ -1,4 +1,3 @@
+export { EntryAmountSheet } from './components/EntryAmountSheet';
+
 export const foodScreens = {};
-export function EntryAmountSheet() {
-  return null;
-}

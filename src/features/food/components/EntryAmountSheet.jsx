@@ -1,0 +1,37 @@
+import { createAmountFields, formatAmount, formatNumber } from '@plateline/domain';
+import { isEqual } from 'es-toolkit';
+import { useJournalWrite, useRecord } from '@/shared/hooks';
+import { PortionSheet } from './PortionSheet';
+import { QuickAddSheet } from './QuickAddSheet';
+
+/** Edits a logged entry with its own `per100g`, so a later edit of its food has no effect on it. */
+export function EntryAmountSheet({ entry, onClose }) {
+  const write = useJournalWrite();
+  const { record: food } = useRecord('foods', entry.foodId);
+
+  async function saveFields(fields) {
+    const nextEntry = { ...entry, ...fields };
+    if (!isEqual(nextEntry, entry)) {
+      const amountLabel = formatAmount(nextEntry) ?? `${formatNumber(nextEntry.kcal)} kcal`;
+      const change = { collection: 'foodEntries', fields: { id: entry.id, ...fields } };
+      if (!(await write([change], { undoMessage: `Changed ${nextEntry.name} to ${amountLabel}` }))) return;
+    }
+    onClose();
+  }
+
+  if (entry.per100g === null) {
+    return <QuickAddSheet initialValues={entry} submitTitle="Save" onSubmit={saveFields} onClose={onClose} />;
+  }
+  return (
+    <PortionSheet
+      food={food}
+      name={entry.name}
+      per100g={entry.per100g}
+      initialAmount={{ grams: entry.grams, portion: entry.portion }}
+      initialTime={entry.time}
+      submitTitle="Save"
+      onSubmit={({ amount, time }) => saveFields({ time, ...createAmountFields(entry.per100g, amount) })}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { calculateNutrients, formatAmount, OUNCE_PORTION } from '@plateline/domain';
+import { uniqBy } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
+import { Banner, Button, FormField, Sheet } from '@/shared/components';
+import { spacing } from '@/shared/theme';
+import { usePortionForm } from '../hooks/usePortionForm';
+import { NutrientSummary } from './NutrientSummary';
+import { PinButton } from './PinButton';
+import { TimeField } from './TimeField';
+import { UnitPicker } from './UnitPicker';
+
+function listUnits(food, initialPortion) {
+  const portions = [initialPortion, null, OUNCE_PORTION, ...(food?.portions ?? [])];
+  return uniqBy(portions, (portion) => portion?.label);
+}
+
+function getUnitSymbol(portion) {
+  if (!portion) return 'g';
+  return portion.label === OUNCE_PORTION.label ? 'oz' : '×';
+}
+
+/**
+ * The portion editor. `food` supplies the servings and the pin, and may be null when `name` and `per100g` are given.
+ * `onSubmit` receives `{ amount: { grams, portion }, time }`.
+ */
+export function PortionSheet({
+  food,
+  name = food.name,
+  per100g = food.per100g,
+  initialAmount,
+  initialTime,
+  notice,
+  submitTitle,
+  onSubmit,
+  onEditFood,
+  onClose,
+}) {
+  const { form, portion, selectPortion, amount } = usePortionForm({ initialAmount, initialTime, onSubmit });
+
+  return (
+    <Sheet
+      title={name}
+      subtitle={[food?.brand, amount ? formatAmount(amount) : 'No amount'].filter(Boolean).join(' · ')}
+      accessory={food && <PinButton food={food} />}
+      footer={<Button title={submitTitle} onPress={form.submit} />}
+      onClose={onClose}
+    >
+      {notice && <Banner tone="warning" message={notice} />}
+      <View style={styles.fields}>
+        <FormField
+          autoFocus
+          control={form.control}
+          name="amount"
+          label="Amount"
+          inputMode="decimal"
+          unit={getUnitSymbol(portion)}
+          style={styles.amountField}
+          onSubmitEditing={form.submit}
+        />
+        <TimeField form={form} style={styles.timeField} />
+      </View>
+      <UnitPicker
+        portions={listUnits(food, initialAmount.portion)}
+        selectedPortion={portion}
+        onSelect={selectPortion}
+      />
+      <NutrientSummary nutrients={amount && calculateNutrients(per100g, amount.grams)} />
+      {onEditFood && food.source === 'custom' && (
+        <Button isCompact variant="quiet" title="Edit this food" onPress={onEditFood} />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', gap: spacing.sm },
+  amountField: { flex: 3 },
+  timeField: { flex: 2 },
+});

@@ -1,0 +1,57 @@
+import { nameInputSchema, quickAddKcalInputSchema, timeInputSchema } from '@plateline/domain';
+import { z } from 'zod';
+import { Button, FieldRow, FormField, Sheet } from '@/shared/components';
+import { useSchemaForm } from '@/shared/hooks';
+import { createMacroInputShape, formatNutrientInputs, restoreUnchangedNutrients } from '../nutrientInputs';
+import { MacroFields } from './MacroFields';
+import { TimeField } from './TimeField';
+
+const DEFAULT_NAME = 'Quick add';
+// The protein or carbohydrate that supplies the largest allowed quick add.
+const MAX_MACRO_GRAMS = 2500;
+
+const quickAddSchema = z.object({
+  kcal: quickAddKcalInputSchema,
+  time: timeInputSchema,
+  name: z.preprocess((text) => text.trim() || DEFAULT_NAME, nameInputSchema),
+  ...createMacroInputShape(MAX_MACRO_GRAMS),
+});
+
+/** `initialValues` has `time`, and may have `name`, `kcal` and the macros. `onSubmit` receives all of them. */
+export function QuickAddSheet({ initialValues, submitTitle, onSubmit, onClose }) {
+  const form = useSchemaForm({
+    schema: quickAddSchema,
+    defaultValues: { name: initialValues.name ?? '', time: initialValues.time, ...formatNutrientInputs(initialValues) },
+    onSubmit: (values) => onSubmit({ ...values, ...restoreUnchangedNutrients(values, initialValues) }),
+  });
+
+  return (
+    <Sheet
+      title="Quick add"
+      subtitle="The name and macros are optional."
+      footer={<Button title={submitTitle} onPress={form.submit} />}
+      onClose={onClose}
+    >
+      <FieldRow>
+        <FormField
+          autoFocus
+          control={form.control}
+          name="kcal"
+          label="Calories"
+          inputMode="decimal"
+          unit="kcal"
+          onSubmitEditing={form.submit}
+        />
+        <TimeField form={form} />
+      </FieldRow>
+      <FormField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Lunch out"
+        onSubmitEditing={form.submit}
+      />
+      <MacroFields control={form.control} />
+    </Sheet>
+  );
+}
