@@ -1,1 +1,2 @@
-export {};
+export * from './csvExports.js';
+export * from './jsonExport.js';

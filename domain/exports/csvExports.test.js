@@ -1,0 +1,64 @@
+import Papa from 'papaparse';
+import { buildEntry, buildQuickAdd, buildRecord, buildWeighIn } from '../../test/support/builders.js';
+import { setTimeZone } from '../../test/support/timeZone.js';
+import { formatFoodCsv, formatSetsCsv, formatWeighInsCsv } from './csvExports.js';
+
+function parseRows(csv) {
+  return Papa.parse(csv, { header: true }).data;
+}
+
+test.each([
+  ['Oats, "fine"', 'Oats, "fine"'],
+  ['Müsli', 'Müsli'],
+  ['=1+1', "'=1+1"],
+  ['@SUM(A1)\nx', "'@SUM(A1)\nx"],
+])('exports the food name %j as one cell of text', (name, expected) => {
+  expect(parseRows(formatFoodCsv({ foodEntries: [buildEntry({ name })] }))).toMatchObject([
+    { name: expected, kcal: '379' },
+  ]);
+});
+
+test('quotes text, so that a spreadsheet which splits at semicolons finds no formula', () => {
+  expect(formatFoodCsv({ foodEntries: [buildEntry({ name: 'Oats;=1+1' })] })).toContain('"Oats;=1+1"');
+});
+
+test('starts with a byte order mark', () => {
+  expect(formatFoodCsv({ foodEntries: [] }).charCodeAt(0)).toBe(0xfeff);
+});
+
+test.each(['Europe/Berlin', 'America/Los_Angeles'])('keeps the stored date in %s', (zone) => {
+  setTimeZone(zone);
+
+  expect(parseRows(formatFoodCsv({ foodEntries: [buildEntry({ date: '2027-01-11' })] }))[0].date).toBe('2027-01-11');
+});
+
+test('leaves an unknown macro empty', () => {
+  expect(parseRows(formatFoodCsv({ foodEntries: [buildQuickAdd()] }))[0].proteinG).toBe('');
+});
+
+test('exports a weigh-in in both units', () => {
+  const weighIns = [buildWeighIn({ kg: 181.4 * 0.45359237 })];
+
+  expect(parseRows(formatWeighInsCsv({ weighIns }))).toMatchObject([{ kg: '82.28', lb: '181.4' }]);
+});
+
+test('dates a set by its session', () => {
+  const csv = formatSetsCsv({
+    exercises: [buildRecord({ id: 'squat', name: 'Squat' })],
+    sessions: [buildRecord({ id: 'session', date: '2027-01-11' })],
+    setLogs: [
+      buildRecord({
+        sessionId: 'session',
+        exerciseId: 'squat',
+        setIndex: 0,
+        reps: 5,
+        loadKg: 100,
+        doneAt: '2027-01-12T02:30:00.000Z',
+      }),
+    ],
+  });
+
+  expect(parseRows(csv)).toEqual([
+    { date: '2027-01-11', exercise: 'Squat', set: '1', reps: '5', loadKg: '100', loadLb: '220.46' },
+  ]);
+});
