@@ -1,0 +1,88 @@
+import {
+  countDaysBetween,
+  createSessionFields,
+  createSetFields,
+  createStarterProgram,
+  getWeekday,
+  planNextWorkout,
+  SESSION_READ_LIMITS,
+  STARTER_PROGRAMS,
+  toLocalInstant,
+} from '@plateline/domain';
+import { range } from 'es-toolkit';
+
+const TRAINING_WEEKDAYS = [1, 3, 5];
+const SET_DURATION_SEC = 40;
+const BAD_DAY_PROBABILITY = 0.08;
+
+function createRecord(id, fields, instant) {
+  const createdAt = instant.toISOString();
+  return { id, ...fields, createdAt, updatedAt: createdAt, writerId: 'seed', deleted: false };
+}
+
+// Strength starts at 1.4 times the starting load and levels off at 2.8 times, so loads stall, drop and rebuild.
+function getCapacityKg(startingLoadKg, trainedDayCount) {
+  return startingLoadKg * (2.8 - 1.4 * Math.exp(-trainedDayCount / 400));
+}
+
+function generateSetLogs({ session, day, trainedDayCount, random }) {
+  let doneAtMs = Date.parse(session.createdAt);
+
+  return session.prescriptions.flatMap(({ exerciseId, sets, reps, loadKg, restSec }, slotIndex) => {
+    const isShort =
+      loadKg > getCapacityKg(day.exercises[slotIndex].loadKg, trainedDayCount) || random() < BAD_DAY_PROBABILITY;
+    return range(sets).map((setIndex) => {
+      doneAtMs += (restSec + SET_DURATION_SEC) * 1000;
+      const now = new Date(doneAtMs);
+      const missedRepCount = isShort && setIndex === sets - 1 ? 1 + Math.floor(random() * 2) : 0;
+      const fields = createSetFields({
+        session,
+        setLogs: [],
+        exerciseId,
+        reps: reps - missedRepCount,
+        loadKg,
+        setIndex,
+        now,
+      });
+      return createRecord(`${session.id}-${slotIndex}-${setIndex}`, fields, now);
+    });
+  });
+}
+
+/**
+ * Three sessions a week on `dates` (ascending) except the last, with loads from the real progression.
+ * `random` returns a number in [0, 1). Returns complete records by collection.
+ */
+export function generateTrainingHistory({ dates, random, units }) {
+  const startedAt = toLocalInstant(dates[0], '07:00');
+  let dayCount = 0;
+  const createId = () => `program-day-${++dayCount}`;
+  const starter = createStarterProgram({ starter: STARTER_PROGRAMS.pushPullLegs, units, now: startedAt, createId });
+  const program = createRecord('program-push-pull-legs', starter.program, startedAt);
+  const sessions = [];
+  const setLogsPerSession = [];
+
+  for (const date of dates.slice(0, -1).filter((candidate) => TRAINING_WEEKDAYS.includes(getWeekday(candidate)))) {
+    const now = toLocalInstant(date, '17:30');
+    const workout = planNextWorkout({
+      program,
+      sessions: sessions.slice(-SESSION_READ_LIMITS[0]),
+      setLogs: setLogsPerSession.slice(-SESSION_READ_LIMITS[0]).flat(),
+      units,
+      today: date,
+      now,
+    });
+    const fields = { ...createSessionFields({ workout, date, today: date }), state: 'done' };
+    const session = createRecord(`session-${date}`, fields, now);
+    const trainedDayCount = countDaysBetween(dates[0], date);
+    sessions.push(session);
+    setLogsPerSession.push(generateSetLogs({ session, day: workout.day, trainedDayCount, random }));
+  }
+
+  return {
+    programs: [program],
+    exercises: starter.exercises.map(({ id, name }) => createRecord(id, { name }, startedAt)),
+    sessions,
+    setLogs: setLogsPerSession.flat(),
+  };
+}

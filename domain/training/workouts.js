@@ -1,0 +1,34 @@
+import { omit } from 'es-toolkit';
+import { listProgramSessions } from './historyWindow.js';
+import { getProgramDayName, listProgramDays } from './programs.js';
+import { computeProgression } from './progression.js';
+import { findLastSet, isSessionFinished } from './sessions.js';
+
+/** The day after the last finished one, or null without a program day. An abandoned empty session does not count. */
+export function findNextProgramDay({ program, sessions, setLogs, today, now }) {
+  const days = listProgramDays(program);
+  if (days.length === 0) return null;
+
+  const lastSession = listProgramSessions(program, sessions).find(
+    (session) =>
+      isSessionFinished({ session, setLogs, today, now }) &&
+      (session.state === 'done' || findLastSet(session, setLogs)),
+  );
+  const lastIndex = days.findIndex(({ id }) => id === lastSession?.programDayId);
+  return days[(lastIndex + 1) % days.length];
+}
+
+/** Returns `{ day, name, exercises }`; each exercise is `{ prescription, lastResult, shortCount, changes }`. */
+export function planWorkout(training, day) {
+  const exercises = day.exercises.map((slot) => {
+    const { loadKg, ...progression } = computeProgression(training, slot);
+    return { prescription: { ...omit(slot, ['loadUpdatedAt']), loadKg }, ...progression };
+  });
+  return { day, name: getProgramDayName(day), exercises };
+}
+
+/** Returns null without a program day. */
+export function planNextWorkout(training) {
+  const day = findNextProgramDay(training);
+  return day && planWorkout(training, day);
+}

@@ -1,0 +1,34 @@
+import { findActiveProgram, getNextSessionLimit, selectRelevantSessions, SESSION_READ_LIMITS } from '@plateline/domain';
+import { chunk } from 'es-toolkit';
+
+// Firestore's limit on the values of an `in` filter.
+const MAX_IN_FILTER_SIZE = 30;
+
+async function readLatestSessions({ reader, program, toDate, limit }) {
+  const sessions = await reader.listRecords('sessions', (query) =>
+    query.where('deleted', '==', false).where('date', '<=', toDate).orderBy('date', 'desc').limit(limit),
+  );
+  const nextLimit = getNextSessionLimit({ program, sessions, limit });
+  return nextLimit ? readLatestSessions({ reader, program, toDate, limit: nextLimit }) : sessions;
+}
+
+export async function readSessionSetLogs(reader, sessions) {
+  const sessionIds = sessions.map(({ id }) => id);
+  const pages = await Promise.all(
+    chunk(sessionIds, MAX_IN_FILTER_SIZE).map((ids) =>
+      reader.listRecords('setLogs', (query) => query.where('sessionId', 'in', ids)),
+    ),
+  );
+  return pages.flat();
+}
+
+/**
+ * Resolves to `{ program, sessions, setLogs }`: the active program or null, and the history up to `toDate` that its
+ * progression needs. `reader` is a journal or a transaction.
+ */
+export async function readTraining(reader, toDate) {
+  const program = findActiveProgram(await reader.listRecords('programs', (query) => query.where('active', '==', true)));
+  const latestSessions = await readLatestSessions({ reader, program, toDate, limit: SESSION_READ_LIMITS[0] });
+  const sessions = selectRelevantSessions({ program, sessions: latestSessions });
+  return { program, sessions, setLogs: await readSessionSetLogs(reader, sessions) };
+}

@@ -1,0 +1,70 @@
+import { buildRecord, YESTERDAY } from './builders.js';
+
+export const SQUAT_ID = 'common-squat';
+export const BENCH_PRESS_ID = 'common-bench-press';
+
+export function buildExercise(fields) {
+  return buildRecord({ id: SQUAT_ID, name: 'Squat', ...fields });
+}
+
+/** Squat, 3 × 5 at 100 kg, with an increment of 2.5 kg and 120 s of rest. */
+export function buildPrescription(fields) {
+  return { exerciseId: SQUAT_ID, sets: 3, reps: 5, loadKg: 100, incrementKg: 2.5, restSec: 120, ...fields };
+}
+
+export function buildSlot(fields) {
+  return { ...buildPrescription(), loadUpdatedAt: '2020-01-01T08:00:00.000Z', ...fields };
+}
+
+export function buildProgramDay(fields) {
+  return { id: 'day-a', order: 0, name: 'Workout A', exercises: [buildSlot()], ...fields };
+}
+
+export function buildProgram(fields) {
+  return buildRecord({ name: 'Strength', days: [buildProgramDay()], active: true, ...fields });
+}
+
+export function buildSession({ date = YESTERDAY, ...fields } = {}) {
+  const createdAt = `${date}T06:00:00.000Z`;
+  const prescriptions = [buildPrescription()];
+  return buildRecord({
+    programDayId: 'day-a',
+    date,
+    state: 'done',
+    prescriptions,
+    createdAt,
+    updatedAt: createdAt,
+    ...fields,
+  });
+}
+
+export function buildSetLog({ session, ...fields }) {
+  const doneAt = `${session.date}T06:30:00.000Z`;
+  return buildRecord({
+    sessionId: session.id,
+    exerciseId: SQUAT_ID,
+    setIndex: 0,
+    reps: 5,
+    loadKg: 100,
+    doneAt,
+    ...fields,
+  });
+}
+
+/**
+ * Returns `{ sessions, setLogs }`. Each workout has a session's fields and `sets`, a list of `[loadKg, reps]` for the
+ * exercise of its first prescription.
+ */
+export function buildTrainingHistory(workouts) {
+  const sessions = [];
+  const setLogs = [];
+  for (const { sets, ...fields } of workouts) {
+    const session = buildSession(fields);
+    const exerciseId = session.prescriptions[0]?.exerciseId ?? SQUAT_ID;
+    sessions.push(session);
+    setLogs.push(
+      ...sets.map(([loadKg, reps], setIndex) => buildSetLog({ session, exerciseId, setIndex, loadKg, reps })),
+    );
+  }
+  return { sessions, setLogs };
+}
