@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { createRecordSchema, idSchema, instantSchema, nameSchema } from './fields.js';
 
+export const PAIRING_CODE_LENGTH = 10;
+export const PAIRING_CODE_LIFETIME_MINUTES = 10;
+
 export const agentAccessSchema = z.enum(['read', 'write']);
 
 // Token hashes are stored in a server-only collection, not in the link that the owner can read.
@@ -17,7 +20,7 @@ const recordSnapshotSchema = z.looseObject({ id: idSchema, updatedAt: instantSch
 export const agentChangeSchema = createRecordSchema({
   linkId: idSchema,
   tool: z.string(),
-  records: z.array(
-    z.object({ collection: z.string(), before: recordSnapshotSchema.nullable(), after: recordSnapshotSchema }),
-  ),
+  records: z
+    .array(z.object({ collection: z.string(), before: recordSnapshotSchema.nullable(), after: recordSnapshotSchema }))
+    .min(1),
 });

@@ -1,0 +1,18 @@
+// A "write" is one element of `AgentChange.records`: `{ collection, before, after }`.
+
+// In order of precedence: a food is the subject of a change only when no entry was logged with it.
+const SUBJECT_COLLECTIONS = ['foodEntries', 'weighIns', 'setLogs', 'dayStatuses', 'foods'];
+
+export function isLiveRecord(record) {
+  return Boolean(record) && !record.deleted;
+}
+
+/**
+ * The writes that the agent asked for, all of one `collection`. The change's other writes only support them, such as
+ * the session opened for a set.
+ */
+export function getSubjectWrites({ records }) {
+  const collection =
+    SUBJECT_COLLECTIONS.find((name) => records.some((write) => write.collection === name)) ?? records[0].collection;
+  return { collection, writes: records.filter((write) => write.collection === collection) };
+}

@@ -1,0 +1,85 @@
+import { isEqual, omit } from 'es-toolkit';
+import { shiftDate } from '../calendar/index.js';
+import { getSubjectWrites, isLiveRecord } from './subjectWrites.js';
+
+// The app saves `healthSampleId` by itself after exporting a weigh-in, so it is not an edit by the user.
+const BOOKKEEPING_FIELDS = ['createdAt', 'updatedAt', 'writerId', 'healthSampleId'];
+
+function getContent(record) {
+  return isLiveRecord(record) ? omit(record, BOOKKEEPING_FIELDS) : null;
+}
+
+// Comparing content instead of `updatedAt` lets successive changes to one record be undone in reverse order.
+function hasSameContent(record, otherRecord) {
+  return isEqual(getContent(record), getContent(otherRecord));
+}
+
+function isWriteReverted({ before, after }, records) {
+  const record = records.find(({ id }) => id === after.id);
+  return hasSameContent(record, before);
+}
+
+/** True when every subject record is as it was before `change`. `records` are those of them that exist now. */
+export function isAgentChangeUndone(change, records) {
+  return getSubjectWrites(change).writes.every((write) => isWriteReverted(write, records));
+}
+
+// By collection: resolves to whether any live record refers to the given one.
+const REFERENCE_CHECKS = {
+  async foods({ id }, listRecords) {
+    return (await listRecords('foodEntries')).some(({ foodId }) => foodId === id);
+  },
+  async sessions({ id, date }, listRecords) {
+    // Sets are indexed by UTC date, which can precede the session's date.
+    return (await listRecords('setLogs', { from: shiftDate(date, -1) })).some(({ sessionId }) => sessionId === id);
+  },
+  async exercises({ id }, listRecords) {
+    const references = [
+      ...(await listRecords('programs')).flatMap(({ days }) => days).flatMap(({ exercises }) => exercises),
+      ...(await listRecords('sessions')).flatMap(({ prescriptions }) => prescriptions),
+      ...(await listRecords('setLogs')),
+    ];
+    return references.some(({ exerciseId }) => exerciseId === id);
+  },
+};
+
+// A referrer precedes what it refers to. A food saved for an entry stays, as it does when the app logs it.
+const SUPPORTING_COLLECTIONS = ['programs', 'sessions', 'exercises'];
+
+async function isCreatedRecordInUse({ collection, before, after }, listRecords) {
+  return !isLiveRecord(before) && collection in REFERENCE_CHECKS && REFERENCE_CHECKS[collection](after, listRecords);
+}
+
+function createInverseChange({ collection, before, after }) {
+  return {
+    collection,
+    fields: getContent(before) ?? { id: after.id, deleted: true },
+    when: (current) => current !== null && hasSameContent(current, after),
+  };
+}
+
+/**
+ * Reverts an AgentChange through the `listRecords` and `writeRecords` of the phone's journal. Resolves to:
+ *   revertedCount   subject records that were put back
+ *   changedCount    subject records that were skipped because they have changed since
+ *   isInUse         true when nothing was reverted because other records refer to a subject record
+ */
+export async function undoAgentChange(change, { listRecords, writeRecords }) {
+  const { collection, writes } = getSubjectWrites(change);
+  const inUseFlags = await Promise.all(writes.map((write) => isCreatedRecordInUse(write, listRecords)));
+  if (inUseFlags.includes(true)) return { revertedCount: 0, changedCount: 0, isInUse: true };
+
+  const { records: writtenRecords } = await writeRecords(writes.map(createInverseChange));
+  const records = await listRecords(collection, { ids: writes.map(({ after }) => after.id) });
+  const changedCount = writes.filter((write) => !isWriteReverted(write, records)).length;
+
+  if (changedCount === 0) await revertSupportingWrites(change, { listRecords, writeRecords });
+  return { revertedCount: writtenRecords.filter(Boolean).length, changedCount, isInUse: false };
+}
+
+async function revertSupportingWrites(change, { listRecords, writeRecords }) {
+  const writes = SUPPORTING_COLLECTIONS.flatMap((name) => change.records.filter((write) => write.collection === name));
+  for (const write of writes) {
+    if (!(await isCreatedRecordInUse(write, listRecords))) await writeRecords([createInverseChange(write)]);
+  }
+}
