@@ -1,22 +1,26 @@
-import { meanBy } from 'es-toolkit';
+import { meanBy, takeRightWhile } from 'es-toolkit';
 import { countDaysBetween, shiftDate } from '../calendar/dates.js';
 import { calculateTrend } from '../weight/trend.js';
 import { isFullyLogged } from './dailyIntakes.js';
 
 export const KCAL_PER_KG = 7700;
 export const ESTIMATE_WINDOW_DAYS = 28;
-const MAX_WEIGHT_AGE_DAYS = 7;
+export const MAX_WEIGHT_AGE_DAYS = 7;
+
+function countPointsFrom(trendPoints, fromDate) {
+  return takeRightWhile(trendPoints, ({ date }) => date >= fromDate).length;
+}
 
 /** Each requirement is `{ id, count, requiredCount }` and is met when `count >= requiredCount`. */
-function listRequirements({ today, historyStartDate, historyDayCount, fullyLoggedDayCount, trendPoints }) {
-  const countPointsFrom = (fromDate) => trendPoints.filter(({ date }) => date >= fromDate).length;
+function listRequirements({ today, historyDayCount, fullyLoggedDayCount, weightCount, trendPoints }) {
+  const recentWeightCount = countPointsFrom(trendPoints, shiftDate(today, -MAX_WEIGHT_AGE_DAYS));
   const trendAgeDays = countDaysBetween(trendPoints[0]?.date ?? today, today);
   return [
     { id: 'historyDays', count: historyDayCount, requiredCount: 14 },
     { id: 'fullyLoggedDays', count: fullyLoggedDayCount, requiredCount: 10 },
     { id: 'trendAgeDays', count: trendAgeDays, requiredCount: 14 },
-    { id: 'weights', count: countPointsFrom(historyStartDate), requiredCount: 3 },
-    { id: 'recentWeights', count: countPointsFrom(shiftDate(today, -MAX_WEIGHT_AGE_DAYS)), requiredCount: 1 },
+    { id: 'weights', count: weightCount, requiredCount: 3 },
+    { id: 'recentWeights', count: recentWeightCount, requiredCount: 1 },
   ];
 }
 
@@ -50,6 +54,7 @@ export function estimateExpenditure({ today, dailyIntakes, weighIns }) {
     historyDayCount: countDaysBetween(historyStartDate, today),
     fullyLoggedDayCount: fullyLoggedDays.length,
     meanIntakeKcal: fullyLoggedDays.length > 0 ? meanBy(fullyLoggedDays, ({ kcal }) => kcal) : null,
+    weightCount: countPointsFrom(trendPoints, historyStartDate),
     trendPoints,
     trendKg: trendPoints.at(-1)?.trendKg ?? null,
     ...measureTrendChange(trendPoints, historyStartDate),

@@ -1,4 +1,5 @@
 export * from './adaptiveTargets.js';
 export * from './dailyIntakes.js';
+export * from './dataStatus.js';
 export * from './expenditure.js';
 export * from './targetsHistory.js';

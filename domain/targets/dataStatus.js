@@ -1,0 +1,22 @@
+import { formatCalendarDate } from '../calendar/dateLabels.js';
+import { MAX_WEIGHT_AGE_DAYS } from './expenditure.js';
+
+const REQUIREMENT_UNITS = {
+  historyDays: 'days',
+  fullyLoggedDays: 'fully logged days',
+  trendAgeDays: 'days of weight trend',
+  weights: 'days with a weigh-in',
+};
+
+function describeRequirement({ id, count, requiredCount }) {
+  if (id === 'recentWeights') return `no weigh-in in the last ${MAX_WEIGHT_AGE_DAYS} days`;
+  return `${count}/${requiredCount} ${REQUIREMENT_UNITS[id]}`;
+}
+
+/** User-facing text, without a full stop, that names every missing requirement or else the data behind the estimate. */
+export function describeDataStatus({ missingRequirements, fullyLoggedDayCount, weightCount, historyStartDate }) {
+  if (missingRequirements.length > 0) {
+    return `Collecting data: ${missingRequirements.map(describeRequirement).join(', ')}`;
+  }
+  return `Based on ${fullyLoggedDayCount} fully logged days and ${weightCount} weigh-ins since ${formatCalendarDate(historyStartDate)}`;
+}

@@ -1,0 +1,18 @@
+import { findTargetsForDate } from './targetsHistory.js';
+
+const TARGETS_HISTORY = [
+  { effectiveFrom: '2027-01-11', kcal: 2150 },
+  { effectiveFrom: '2027-01-04', kcal: 2300 },
+];
+
+test.each([
+  ['the day before a change', '2027-01-10', 2300],
+  ['the day of a change', '2027-01-11', 2150],
+  ['a day before the first targets', '2027-01-01', 2300],
+])('finds the targets of %s', (_description, date, expectedKcal) => {
+  expect(findTargetsForDate(TARGETS_HISTORY, date).kcal).toBe(expectedKcal);
+});
+
+test('returns null without targets', () => {
+  expect(findTargetsForDate([], '2027-01-10')).toBeNull();
+});
