@@ -1,2 +1,3 @@
+export * from './healthSamples.js';
 export * from './outliers.js';
 export * from './trend.js';

@@ -1,3 +1,4 @@
+export { HealthSyncRow } from './components/HealthSyncRow';
 export function useHealthSync() {}
 export function HealthBanner() {
   return null;

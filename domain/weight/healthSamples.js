@@ -1,0 +1,34 @@
+import { toLocalDate, toLocalInstant, toLocalTime } from '../calendar/dates.js';
+import { LIMITS } from '../limits.js';
+
+const EXPORTED_FIELDS = ['date', 'time', 'kg', 'deleted'];
+
+/**
+ * Whether the change of a weigh-in from `previous` (null when it is new to this phone) to `record` must be applied to
+ * the health store. A change of `healthSampleId` alone never is, so two phones cannot trigger each other's writes.
+ */
+export function needsHealthExport({ previous, record }) {
+  // An imported sample belongs to the app that wrote it.
+  if (record.source === 'health') return false;
+  if (!previous) return record.deleted || record.healthSampleId === null;
+  return EXPORTED_FIELDS.some((field) => previous[field] !== record[field]);
+}
+
+/** The store keeps one sample per `weighInId`, that of the highest `version`, so a repeated write adds nothing. */
+export function createHealthSample({ id, updatedAt, kg, date, time }) {
+  return { weighInId: id, version: Date.parse(updatedAt), kg, instant: toLocalInstant(date, time) };
+}
+
+/** Returns the weigh-in fields of each sample whose `kg` is within the stored range. */
+export function createImportedWeighIns(samples) {
+  return samples
+    .filter(({ kg }) => kg >= LIMITS.weightKg.min && kg <= LIMITS.weightKg.max)
+    .map(({ id, kg, instant }) => ({
+      id: `health-${id}`,
+      date: toLocalDate(instant),
+      time: toLocalTime(instant),
+      kg,
+      source: 'health',
+      healthSampleId: id,
+    }));
+}
