@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createRecordSchema, idSchema, instantSchema, nameSchema } from './fields.js';
 
+export const MAX_AGENT_LINK_COUNT = 20;
 export const PAIRING_CODE_LENGTH = 10;
 export const PAIRING_CODE_LIFETIME_MINUTES = 10;
 
