@@ -16,6 +16,10 @@ export function singularizeWord(word) {
   return word.length > 2 && word.endsWith('s') ? getCachedSingular(word) : word;
 }
 
+export function pluralizeWord(word) {
+  return /^[a-z]{3,}$/.test(word) ? pluralize.plural(word) : word;
+}
+
 /** The words of `text` in any script, in lower case, without apostrophes or Latin accents. */
 export function splitWords(text) {
   return deburr(text.normalize('NFKC').toLowerCase()).replace(/['’]/g, '').match(WORD_PATTERN) ?? [];

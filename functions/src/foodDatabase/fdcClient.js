@@ -1,3 +1,47 @@
-export function createFdcClient() {
-  return {};
+import { parseBatchResponse, parseFoodResponse, parseSearchResponse } from './fdcParser.js';
+
+const DEFAULT_BASE_URL = 'https://api.nal.usda.gov';
+const ENERGY_NUTRIENT_NUMBER = 208;
+
+/** FoodData Central timed out, was unreachable, refused the request or sent a malformed body. */
+export class FdcError extends Error {}
+
+/**
+ * A FoodData Central client for the origin of `baseUrl`. Each method makes one request, which `signal` aborts, and
+ * rejects with an FdcError.
+ */
+export function createFdcClient({ apiKey, baseUrl = DEFAULT_BASE_URL, fetch = globalThis.fetch }) {
+  async function sendRequest(path, { body, signal, parseBody, allowsNotFound = false }) {
+    try {
+      const response = await fetch(new URL(`/fdc/v1/${path}`, baseUrl), {
+        method: body ? 'POST' : 'GET',
+        headers: { 'Content-Type': 'application/json', 'X-Api-Key': apiKey },
+        body: JSON.stringify(body),
+        signal,
+      });
+      if (allowsNotFound && response.status === 404) return null;
+      if (!response.ok) throw new Error(`HTTP ${response.status}`);
+      return parseBody(await response.json());
+    } catch (cause) {
+      throw new FdcError(`FoodData Central request ${path} failed: ${cause.message}`, { cause });
+    }
+  }
+
+  return {
+    baseUrl,
+
+    searchFoods: ({ query, dataType, pageSize }, signal) =>
+      sendRequest('foods/search', { body: { query, dataType, pageSize }, signal, parseBody: parseSearchResponse }),
+
+    getFood: (fdcId, signal) =>
+      sendRequest(`food/${fdcId}`, { signal, parseBody: parseFoodResponse, allowsNotFound: true }),
+
+    // At most 20 `fdcIds`. Only the full format has portions; without the nutrient filter it is about 100 KB a food.
+    getPortions: (fdcIds, signal) =>
+      sendRequest('foods', {
+        body: { fdcIds, format: 'full', nutrients: [ENERGY_NUTRIENT_NUMBER] },
+        signal,
+        parseBody: parseBatchResponse,
+      }),
+  };
 }

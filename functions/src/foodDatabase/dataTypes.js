@@ -1,0 +1,6 @@
+export const DATA_TYPES = {
+  foundation: 'Foundation',
+  srLegacy: 'SR Legacy',
+  survey: 'Survey (FNDDS)',
+  branded: 'Branded',
+};

@@ -1,0 +1,60 @@
+import { listBarcodeVariants } from '@plateline/domain';
+import { orderBy } from 'es-toolkit';
+import { DATA_TYPES } from './dataTypes.js';
+import { FdcError } from './fdcClient.js';
+import { buildFdcQuery, listKeywords } from './keywords.js';
+import { rankHits } from './ranking.js';
+
+// Each lookup resolves to `{ foods, isComplete }` and has this long for all of its requests together.
+const LOOKUP_TIMEOUT_MS = 5000;
+// Branded foods are requested separately, because they would otherwise fill the page.
+const GENERIC_CRITERIA = { dataType: [DATA_TYPES.foundation, DATA_TYPES.srLegacy, DATA_TYPES.survey], pageSize: 100 };
+const BRANDED_CRITERIA = { dataType: [DATA_TYPES.branded], pageSize: 25 };
+const DATA_TYPES_WITHOUT_PORTIONS = [DATA_TYPES.foundation, DATA_TYPES.srLegacy];
+
+/** Adds the portions that search hits lack, in one request. If that fails, the foods can still be logged by weight. */
+async function addPortions(fdcClient, hits, signal) {
+  const fdcIds = hits
+    .filter(({ record }) => DATA_TYPES_WITHOUT_PORTIONS.includes(record.dataType))
+    .map(({ record }) => record.fdcId);
+  try {
+    const portionsByFdcId = fdcIds.length > 0 ? await fdcClient.getPortions(fdcIds, signal) : new Map();
+    const foods = hits.map(({ food, record }) => ({
+      ...food,
+      portions: portionsByFdcId.get(record.fdcId) ?? food.portions,
+    }));
+    return { foods, isComplete: true };
+  } catch (error) {
+    if (!(error instanceof FdcError)) throw error;
+    console.warn(error.message);
+    return { foods: hits.map(({ food }) => food), isComplete: false };
+  }
+}
+
+export async function lookUpText(fdcClient, text) {
+  const signal = AbortSignal.timeout(LOOKUP_TIMEOUT_MS);
+  const query = buildFdcQuery(text);
+  const pages = await Promise.all(
+    [GENERIC_CRITERIA, BRANDED_CRITERIA].map((criteria) => fdcClient.searchFoods({ ...criteria, query }, signal)),
+  );
+  return addPortions(fdcClient, rankHits(pages.flat(), listKeywords(text)), signal);
+}
+
+/** `barcode` is a GTIN-14. A product's updates repeat its barcode under new ids, and the latest one wins. */
+export async function lookUpBarcode(fdcClient, barcode) {
+  const variants = listBarcodeVariants(barcode);
+  const criteria = { ...BRANDED_CRITERIA, query: variants.join(' OR ') };
+  const hits = await fdcClient.searchFoods(criteria, AbortSignal.timeout(LOOKUP_TIMEOUT_MS));
+
+  const [latestHit] = orderBy(
+    hits.filter(({ record }) => variants.includes(record.gtinUpc)),
+    [({ record }) => record.publishedDate, ({ record }) => record.fdcId],
+    ['desc', 'desc'],
+  );
+  return { foods: latestHit ? [{ ...latestHit.food, barcode }] : [], isComplete: true };
+}
+
+export async function lookUpFdcId(fdcClient, fdcId) {
+  const food = await fdcClient.getFood(fdcId, AbortSignal.timeout(LOOKUP_TIMEOUT_MS));
+  return { foods: food ? [food] : [], isComplete: true };
+}

@@ -1,0 +1,71 @@
+import { LIMITS, MAX_NAME_LENGTH, MAX_PORTION_COUNT } from '@plateline/domain';
+import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { formatQuantity } from './formatQuantity.js';
+
+// Survey foods give the weight that people typically eat under this label.
+const TYPICAL_AMOUNT_LABEL = 'Quantity not specified';
+const NON_HOUSEHOLD_PATTERN = /^\D|\byields?\b(?! after)|(cubic|surface|linear) inch/;
+const MAX_ORDINARY_KCAL = 600;
+
+function getDetailLabel({ portionDescription, amount, measureUnit, modifier }) {
+  // A Survey portion has its whole label in portionDescription, and a numeric code in modifier.
+  if (!amount || /^\d+$/.test(modifier)) return portionDescription;
+  const unit = measureUnit?.name === 'undetermined' ? null : measureUnit?.name;
+  return compact([formatQuantity(amount), unit, portionDescription, modifier]).join(' ');
+}
+
+function listRawPortions({ foodMeasures, foodPortions }) {
+  return [
+    ...sortBy(foodMeasures, ['rank']).map((row) => ({ label: row.disseminationText, grams: row.gramWeight })),
+    ...sortBy(foodPortions, ['sequenceNumber']).map((row) => ({ label: getDetailLabel(row), grams: row.gramWeight })),
+  ].filter(({ grams }) => grams > 0 && grams <= LIMITS.grams.max);
+}
+
+function formatLabel(rawLabel) {
+  return rawLabel
+    .replace(/ ?\((NFS|[^)]*("|NLEA|approx)[^)]*|[^)]{25,})\)|,? (NFS|NS as to .*|any size)/g, '')
+    .replace(/NLEA serving|serving NLEA|RACC/, 'serving')
+    .replace(/(small|medium|large) or (thin\/very thin|thin|regular|thick)/, '$1')
+    .replace(/^1 ([\d.]+ (?:fl )?oz|100 calorie) (.+)/, '1 $2 ($1)')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .slice(0, MAX_NAME_LENGTH);
+}
+
+/** Predicates on a raw portion, most important first. The ordinary portion is the one that satisfies the earliest. */
+function listPreferences({ description, kcalPer100g, typicalGrams }) {
+  // Large is the standard size of an egg.
+  const ordinarySizePattern = /^eggs?\b/i.test(description) ? /^1 large/ : /^1 (medium|regular)/;
+  const hasOrdinaryLabel = ({ label }) => /\b(NFS|medium|regular)\b/.test(label);
+  if (typicalGrams === undefined) {
+    return [
+      ({ grams }) => (grams * kcalPer100g) / 100 <= MAX_ORDINARY_KCAL,
+      ({ label }) => ordinarySizePattern.test(label),
+      hasOrdinaryLabel,
+    ];
+  }
+  return [
+    ({ grams }) => Math.abs(grams / typicalGrams - 1) < 0.03,
+    ({ grams }) => grams >= typicalGrams / 3 && grams <= typicalGrams * 5,
+    hasOrdinaryLabel,
+    ({ label }) => !/^1 (slice|fl oz)/.test(label),
+  ];
+}
+
+/** The portions of a generic record: the ordinary one first, then the others in USDA's order. */
+export function parseHouseholdPortions(record, kcalPer100g) {
+  const rawPortions = listRawPortions(record);
+  const typicalGrams = rawPortions.find(({ label }) => label === TYPICAL_AMOUNT_LABEL)?.grams;
+  const portions = rawPortions.filter(({ label }) => label !== '' && !NON_HOUSEHOLD_PATTERN.test(label));
+
+  const preferences = listPreferences({ description: record.description, kcalPer100g, typicalGrams });
+  const [ordinaryPortion] = sortBy(
+    portions,
+    preferences.map((isPreferred) => (portion) => (isPreferred(portion) ? 0 : 1)),
+  );
+  const formattedPortions = compact([ordinaryPortion, ...portions]).map(({ label, grams }) => ({
+    label: formatLabel(label),
+    grams,
+  }));
+  return uniqBy(formattedPortions, ({ label }) => label).slice(0, MAX_PORTION_COUNT);
+}
