@@ -1,3 +1,4 @@
+export * from './agentActivity/index.js';
 export * from './barcodes/index.js';
 export * from './calendar/index.js';
 export * from './exports/index.js';
