@@ -3,15 +3,24 @@ import { HttpsError } from 'firebase-functions/https';
 const MAX_QUOTED_LENGTH = 80;
 const MAX_ISSUE_COUNT = 5;
 
-function describeIssue({ code, path, message, input }) {
-  const name = path.join('.') || 'arguments';
-  if (code === 'unrecognized_keys' || typeof input === 'object') return `${name}: ${message}`;
-  return `${name}: ${message} (received ${JSON.stringify(input)?.slice(0, MAX_QUOTED_LENGTH) ?? 'nothing'})`;
+function describeValue(value) {
+  if (value === undefined) return 'nothing';
+  if (Array.isArray(value)) return `an array of length ${value.length}`;
+  const json = JSON.stringify(value);
+  return json.length > MAX_QUOTED_LENGTH ? `${json.slice(0, MAX_QUOTED_LENGTH)}…` : json;
 }
 
 /** Returns the parsed `input`, or throws invalid-argument naming each argument, what is allowed and what was received. */
 export function parseInput(schema, input) {
-  const result = schema.safeParse(input, { reportInput: true });
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
-  throw new HttpsError('invalid-argument', result.error.issues.slice(0, MAX_ISSUE_COUNT).map(describeIssue).join('; '));
+
+  const descriptions = result.error.issues.slice(0, MAX_ISSUE_COUNT).map(({ code, path, message }) => {
+    const description = `${path.join('.') || 'arguments'}: ${message}`;
+    if (code === 'unrecognized_keys') return description;
+    // Read from `input`, because the issue holds the value after any transform.
+    const receivedValue = path.reduce((value, key) => value?.[key], input);
+    return `${description} (received ${describeValue(receivedValue)})`;
+  });
+  throw new HttpsError('invalid-argument', descriptions.join('; '));
 }

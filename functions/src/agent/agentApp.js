@@ -1,3 +1,9 @@
-export function createAgentApp() {
-  return {};
+import express from 'express';
+import { createOAuthServer } from '../oauth/oauthServer.js';
+import { createToolRouter } from './toolRouter.js';
+
+/** The request handler of the `agent` function. */
+export function createAgentApp(dependencies) {
+  const { router: oauthRouter, findAccessToken } = createOAuthServer(dependencies);
+  return express().disable('x-powered-by').use(oauthRouter).use(createToolRouter(dependencies, findAccessToken));
 }

@@ -1,24 +1,24 @@
-import { agentAccessSchema, idSchema, nameInputSchema } from '@plateline/domain';
+import { agentAccessSchema, idSchema, MAX_AGENT_LINK_COUNT, nameInputSchema } from '@plateline/domain';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 import { parseInput } from '../parseInput.js';
 import { addPairingToken, deletePairingTokens } from './pairingTokens.js';
 
-const MAX_LINK_COUNT = 20;
 const LAST_SEEN_INTERVAL_MS = 60_000;
 
 const createInputSchema = z.strictObject({ label: nameInputSchema, access: agentAccessSchema });
 const revokeInputSchema = z.strictObject({ id: idSchema });
 
-/**
- * Creates a link in a journal `transaction`, or throws resource-exhausted at the limit of active links. It reads and
- * then writes, so the transaction's other reads must precede it and its other writes must follow it.
- */
+/** Throws resource-exhausted at the limit of active links. `reader` is a journal or a transaction. */
+export async function assertLinkCapacity(reader) {
+  const activeLinks = await reader.listRecords('agentLinks', (query) => query.where('revoked', '==', false));
+  if (activeLinks.length < MAX_AGENT_LINK_COUNT) return;
+  throw new HttpsError('resource-exhausted', `The limit is ${MAX_AGENT_LINK_COUNT} active links. Revoke one first.`);
+}
+
+/** Creates a link. It reads and then writes, so other reads of `transaction` precede it and other writes follow it. */
 export async function addAgentLink(transaction, { label, access }) {
-  const activeLinks = await transaction.listRecords('agentLinks', (query) => query.where('revoked', '==', false));
-  if (activeLinks.length >= MAX_LINK_COUNT) {
-    throw new HttpsError('resource-exhausted', `The limit is ${MAX_LINK_COUNT} active agent links. Revoke one first.`);
-  }
+  await assertLinkCapacity(transaction);
   return transaction.writeRecord('agentLinks', { label, access, lastSeen: null, revoked: false });
 }
 

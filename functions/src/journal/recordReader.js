@@ -1,8 +1,12 @@
 import { DATE_FIELDS, idSchema, RECORD_SCHEMAS, shiftDate } from '@plateline/domain';
+import { chunk, uniq } from 'es-toolkit';
+import { FieldPath } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
 import { DELETED_USERS_COLLECTION } from '../serverCollections.js';
 import { getRecordReference } from './references.js';
+
+const MAX_IN_FILTER_SIZE = 30;
 
 /** Rules check only the type and size of a list, so a client-written document can be invalid. It then reads as null. */
 function parseDocument(collection, document) {
@@ -12,11 +16,19 @@ function parseDocument(collection, document) {
   return result.data ?? null;
 }
 
+function parseLiveDocuments(collection, documents) {
+  return documents.map((document) => parseDocument(collection, document)).filter((record) => record && !record.deleted);
+}
+
+function isValidId(id) {
+  return idSchema.safeParse(id).success;
+}
+
 /** Reads one user's records. `fetchSnapshot(referenceOrQuery)` reads either directly or within a transaction. */
 export function createRecordReader(userReference, fetchSnapshot) {
   /** Resolves to the record, its tombstone or null. An `id` that is not a single path segment matches nothing. */
   async function getVersion(collection, id) {
-    if (!idSchema.safeParse(id).success) return null;
+    if (!isValidId(id)) return null;
     return parseDocument(collection, await fetchSnapshot(getRecordReference(userReference, collection, id)));
   }
 
@@ -34,7 +46,7 @@ export function createRecordReader(userReference, fetchSnapshot) {
   /** `refineQuery` receives the Firestore collection. Tombstones are dropped after the query, so they count in a limit. */
   async function listRecords(collection, refineQuery = (query) => query) {
     const { docs } = await fetchSnapshot(refineQuery(userReference.collection(collection)));
-    return docs.map((document) => parseDocument(collection, document)).filter((record) => record && !record.deleted);
+    return parseLiveDocuments(collection, docs);
   }
 
   /** Both dates are inclusive; see `getRecordDate`. */
@@ -43,6 +55,35 @@ export function createRecordReader(userReference, fetchSnapshot) {
     return listRecords(collection, (query) =>
       query.where(field, '>=', fromDate).where(field, '<', shiftDate(toDate, 1)),
     );
+  }
+
+  /** Resolves to the first `limit` records of an ordered query. Tombstones do not count in `limit`. */
+  async function listFirstRecords(collection, refineQuery, limit) {
+    const { docs } = await fetchSnapshot(refineQuery(userReference.collection(collection)).limit(limit));
+    const records = parseLiveDocuments(collection, docs);
+    if (records.length === limit || docs.length < limit) return records;
+
+    const refineNextPage = (query) => refineQuery(query).startAfter(docs.at(-1));
+    return [...records, ...(await listFirstRecords(collection, refineNextPage, limit - records.length))];
+  }
+
+  async function findFirstRecord(collection, refineQuery) {
+    const [record = null] = await listFirstRecords(collection, refineQuery, 1);
+    return record;
+  }
+
+  /** Resolves to the records whose `field` has one of `values`, in no particular order. */
+  async function listRecordsByField(collection, field, values) {
+    const pages = chunk(uniq(values), MAX_IN_FILTER_SIZE).map((pageValues) =>
+      listRecords(collection, (query) => query.where(field, 'in', pageValues)),
+    );
+    return (await Promise.all(pages)).flat();
+  }
+
+  /** Resolves to a Map from id to record, without the ids that match nothing. */
+  async function getRecordsById(collection, ids) {
+    const records = await listRecordsByField(collection, FieldPath.documentId(), ids.filter(isValidId));
+    return new Map(records.map((record) => [record.id, record]));
   }
 
   async function isUserDeleted() {
@@ -54,5 +95,17 @@ export function createRecordReader(userReference, fetchSnapshot) {
     if (await isUserDeleted()) throw new HttpsError('unauthenticated', 'The account has been deleted.');
   }
 
-  return { getVersion, getRecord, getProfile, listRecords, listRecordsBetween, isUserDeleted, assertUserNotDeleted };
+  return {
+    getVersion,
+    getRecord,
+    getProfile,
+    listRecords,
+    listRecordsBetween,
+    listFirstRecords,
+    findFirstRecord,
+    listRecordsByField,
+    getRecordsById,
+    isUserDeleted,
+    assertUserNotDeleted,
+  };
 }

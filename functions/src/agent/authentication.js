@@ -1,0 +1,38 @@
+import { HttpsError } from 'firebase-functions/https';
+import { createServerJournal } from '../journal/serverJournal.js';
+import { consumeRateLimit } from '../rateLimit.js';
+import { findActiveLink, updateLastSeen } from './links.js';
+import { findPairingToken, isPairingToken } from './pairingTokens.js';
+
+const LINK_RATE_LIMIT = { limit: 120, windowSeconds: 60 };
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
+const MISSING_TOKEN_MESSAGE = 'The header "Authorization: Bearer TOKEN" is required.';
+const INVALID_TOKEN_MESSAGE = 'The token is unknown, expired or revoked. The user can connect again in the app.';
+
+/**
+ * Middleware that admits a request with the token of an active link, within that link's rate limit, and puts the
+ * context for `callTool` in `response.locals.toolContext`. Nothing is cached, so a revocation refuses the next request.
+ */
+export function createAuthentication(dependencies, findAccessToken) {
+  return async function authenticateRequest(request, response, next) {
+    const token = BEARER_PATTERN.exec(request.get('Authorization') ?? '')?.[1];
+    if (!token) throw new HttpsError('unauthenticated', MISSING_TOKEN_MESSAGE);
+
+    const grant = await (isPairingToken(token)
+      ? findPairingToken(dependencies.firestore, token)
+      : findAccessToken(token));
+    if (!grant) throw new HttpsError('unauthenticated', INVALID_TOKEN_MESSAGE);
+
+    const { userId, linkId } = grant;
+    const context = { ...dependencies, userId, journal: createServerJournal({ ...dependencies, userId }) };
+    const link = await findActiveLink(context.journal, linkId);
+    if (!link) throw new HttpsError('unauthenticated', INVALID_TOKEN_MESSAGE);
+
+    await Promise.all([
+      consumeRateLimit(context, { key: `agentLink/${linkId}`, ...LINK_RATE_LIMIT }),
+      updateLastSeen(context, link),
+    ]);
+    response.locals.toolContext = { ...context, caller: { origin: 'agent', access: link.access, linkId } };
+    next();
+  };
+}

@@ -1,0 +1,64 @@
+import {
+  convertFromKg,
+  convertToKg,
+  createRangeSchema,
+  formatNumber,
+  LIMITS,
+  timeInputSchema,
+  unitsSchema,
+} from '@plateline/domain';
+import { isPlainObject, omitBy } from 'es-toolkit';
+import { HttpsError } from 'firebase-functions/https';
+import { z } from 'zod';
+
+export const MAX_ITEM_COUNT = 50;
+const MAX_ID_LENGTH = 200;
+
+/** An object that refuses unknown keys and reads null as an omitted optional key, which is how many models omit one. */
+export function createArgumentsSchema(shape) {
+  const allowedKeys = Object.keys(shape).join(', ') || 'none';
+  const isOmitted = (value, key) => value === null && shape[key] instanceof z.ZodOptional;
+  return z.preprocess(
+    (value) => (isPlainObject(value) ? omitBy(value, isOmitted) : value),
+    z.strictObject(shape, {
+      error: ({ code, keys }) =>
+        code === 'unrecognized_keys' ? `Unknown key ${JSON.stringify(keys[0])}; allowed: ${allowedKeys}` : undefined,
+    }),
+  );
+}
+
+export function createCaseInsensitiveSchema(enumSchema) {
+  return z.preprocess((value) => (typeof value === 'string' ? value.trim().toLowerCase() : value), enumSchema);
+}
+
+export const idArgument = z.string().trim().min(1).max(MAX_ID_LENGTH);
+export const requestIdArgument = idArgument.describe('A new UUID for each intended write. Reuse it only to retry.');
+export const dateArgument = z.iso.date({ error: 'Expected a date as YYYY-MM-DD' });
+export const optionalDateArgument = dateArgument.optional().describe("Omit for the user's today.");
+export const timeArgument = timeInputSchema.describe("HH:mm in the user's time zone.");
+export const unitArgument = createCaseInsensitiveSchema(unitsSchema);
+export const gramsArgument = createRangeSchema(LIMITS.grams);
+export const repsArgument = createRangeSchema(LIMITS.reps).int();
+
+/** An error in the format of `parseInput`, for a requirement that a schema alone cannot check. */
+export function createArgumentError({ name, value, requirement, code = 'invalid-argument' }) {
+  return new HttpsError(code, `${name}: ${requirement} (received ${JSON.stringify(value) ?? 'nothing'})`);
+}
+
+/** Returns the date in `input[name]`, or `today` when it is omitted. */
+export function resolveDate(input, name, today) {
+  const date = input[name] ?? today;
+  if (date <= today) return date;
+  throw createArgumentError({ name, value: date, requirement: `Must not be after the user's today, ${today}` });
+}
+
+/** Converts `input[name]` from `input.unit` to kilograms within `rangeKg`. */
+export function resolveMassKg(input, name, rangeKg) {
+  const { [name]: value, unit } = input;
+  const kg = convertToKg(value, unit);
+  if (kg >= rangeKg.min && kg <= rangeKg.max) return kg;
+
+  const formatBound = (boundKg) => formatNumber(convertFromKg(boundKg, unit), 1);
+  const requirement = `Must be from ${formatBound(rangeKg.min)} to ${formatBound(rangeKg.max)} ${unit}`;
+  throw createArgumentError({ name, value, requirement });
+}

@@ -1,0 +1,86 @@
+import { formatCalendarDate, sortEntries } from '@plateline/domain';
+import { pick, sortBy } from 'es-toolkit';
+import { z } from 'zod';
+import { READ_ANNOTATIONS } from './annotations.js';
+import { createArgumentsSchema, optionalDateArgument, resolveDate } from './argumentSchemas.js';
+import { calculateDayBalance, listRecordsOnDate, loadTargets } from './dayQueries.js';
+import {
+  dayEntriesResult,
+  setResult,
+  targetsResult,
+  toSetResult,
+  toWeighInResult,
+  weighInResult,
+} from './resultSchemas.js';
+
+async function listDaySets({ journal, profile }, date) {
+  const sessions = await listRecordsOnDate(journal, 'sessions', date);
+  const setLogs = await journal.listRecordsByField(
+    'setLogs',
+    'sessionId',
+    sessions.map(({ id }) => id),
+  );
+  const exercisesById = await journal.getRecordsById(
+    'exercises',
+    setLogs.map(({ exerciseId }) => exerciseId),
+  );
+  return sortBy(setLogs, ['doneAt', 'setIndex']).map((setLog) =>
+    toSetResult(setLog, exercisesById.get(setLog.exerciseId), profile.units),
+  );
+}
+
+async function getDay(input, context) {
+  const { journal, profile, today, time } = context;
+  const date = resolveDate(input, 'date', today);
+  const [entries, targets, dayStatus, weighIns, sets] = await Promise.all([
+    listRecordsOnDate(journal, 'foodEntries', date),
+    loadTargets(context, date),
+    journal.getRecord('dayStatuses', date),
+    listRecordsOnDate(journal, 'weighIns', date),
+    listDaySets(context, date),
+  ]);
+
+  return {
+    date,
+    entries: sortEntries(entries),
+    ...calculateDayBalance(entries, targets),
+    targets,
+    status: dayStatus?.status ?? null,
+    weighIns: sortBy(weighIns, ['time']).map((weighIn) => toWeighInResult(weighIn, profile.units)),
+    sets,
+    context: {
+      date: today,
+      weekday: formatCalendarDate(today, 'EEEE'),
+      time,
+      ...pick(profile, ['tz', 'units', 'goal']),
+    },
+  };
+}
+
+export const getDayTool = {
+  name: 'get_day',
+  title: 'Read a day',
+  description:
+    "Reads one day of the user's Plateline journal: food entries, totals, targets, what remains (negative when over), " +
+    'weigh-ins and sets, with the ids that update_entry and delete_entry take. `context` is the current local date and ' +
+    "time, the user's unit and goal; use it to work out dates such as yesterday. State only numbers that a tool returned.",
+  inputSchema: createArgumentsSchema({ date: optionalDateArgument }),
+  outputSchema: z.object({
+    date: z.string(),
+    ...dayEntriesResult.shape,
+    targets: targetsResult,
+    status: z.string().nullable(),
+    weighIns: z.array(weighInResult),
+    sets: z.array(setResult),
+    context: z.object({
+      date: z.string(),
+      weekday: z.string(),
+      time: z.string(),
+      tz: z.string(),
+      units: z.string(),
+      goal: z.string(),
+    }),
+  }),
+  annotations: READ_ANNOTATIONS,
+  handler: getDay,
+};

@@ -1,0 +1,78 @@
+import { omit } from 'es-toolkit';
+import { HttpsError } from 'firebase-functions/https';
+import { z } from 'zod';
+import { parseInput } from '../parseInput.js';
+import { toUserDateTime } from '../userTime.js';
+import { getDayTool } from './getDay.js';
+import { runWriteCall } from './writeCall.js';
+
+// A tool is `{ name, title, description, inputSchema, outputSchema, annotations, handler }`. The handler receives
+// `(input, context)`, and a tool that is not read-only also receives the transaction through which it writes.
+const TOOLS = [getDayTool];
+
+function toJsonSchema(schema, options) {
+  return omit(z.toJSONSchema(schema, { io: 'input', ...options }), ['$schema']);
+}
+
+// Clients send these definitions to the model in every conversation, so keywords that tell it nothing are removed.
+function toDefinition({ name, title, description, inputSchema, outputSchema, annotations }) {
+  return {
+    name,
+    title,
+    description,
+    inputSchema: toJsonSchema(inputSchema, { override: ({ jsonSchema }) => delete jsonSchema.pattern }),
+    outputSchema: toJsonSchema(outputSchema, { override: ({ jsonSchema }) => delete jsonSchema.required }),
+    annotations,
+  };
+}
+
+const TOOL_DEFINITIONS = TOOLS.map(toDefinition);
+
+function isAllowed({ annotations }, access) {
+  return access === 'write' || annotations.readOnlyHint;
+}
+
+/** The tools that `access` ('read' or 'write') allows, in the format of MCP's tools/list, with JSON Schemas. */
+export function listTools(access) {
+  return TOOL_DEFINITIONS.filter((definition) => isAllowed(definition, access));
+}
+
+export function findTool(name) {
+  return TOOLS.find((tool) => tool.name === name) ?? null;
+}
+
+export function assertToolAllowed(tool, access) {
+  if (isAllowed(tool, access)) return;
+  const message = `${tool.name} needs write access, and this link is read-only. The user can connect again in the app.`;
+  throw new HttpsError('permission-denied', message);
+}
+
+/**
+ * Validates `rawInput` and runs the tool. Resolves to `{ result, writes }`, where `writes` has a
+ * `{ collection, id, isCreated, isDeleted }` for each record written. A refusal is an HttpsError whose message is
+ * meant for the model.
+ *
+ * `context` is a callable's context plus `caller`, one of:
+ * - `{ origin: 'agent', access, linkId }`, whose writes also store an AgentChange;
+ * - `{ origin: 'coach', access: 'write', sentAt, ignoresRetryArguments }`. The Date `sentAt` replaces the clock as the
+ *   basis of "today" and "now". With `ignoresRetryArguments`, a known `requestId` returns its first outcome even if
+ *   the arguments differ, as they may when a model answers the same message again.
+ */
+export async function callTool(name, rawInput, context) {
+  const { journal, clock, caller } = context;
+  const tool = findTool(name);
+  if (!tool) {
+    const allowedNames = listTools(caller.access).map((definition) => definition.name);
+    throw new HttpsError('not-found', `Unknown tool ${JSON.stringify(name)}; allowed: ${allowedNames.join(', ')}`);
+  }
+  assertToolAllowed(tool, caller.access);
+  const input = parseInput(tool.inputSchema, rawInput);
+
+  const profile = await journal.getProfile();
+  const now = caller.sentAt ?? clock.now();
+  const { date: today, time } = toUserDateTime(now, profile.tz);
+  const toolContext = { ...context, profile, now, today, time };
+
+  if (!tool.annotations.readOnlyHint) return runWriteCall(tool, input, toolContext);
+  return { result: tool.outputSchema.parse(await tool.handler(input, toolContext)), writes: [] };
+}

@@ -1,0 +1,80 @@
+import { formatMass } from '@plateline/domain';
+import { round } from 'es-toolkit';
+import { z } from 'zod';
+
+// Parsing a result with these schemas drops every stored field that they do not list. They state no ranges, because
+// each byte of a schema is sent to the model with every conversation.
+
+const RESULT_DECIMAL_COUNT = 4;
+
+// Rounding removes floating-point noise such as 151.60000000000002. Stored values stay unrounded.
+export const numberResult = z.number().overwrite((value) => round(value, RESULT_DECIMAL_COUNT));
+
+export const nutrientsResult = z.object({
+  kcal: numberResult,
+  proteinG: numberResult.nullable(),
+  carbG: numberResult.nullable(),
+  fatG: numberResult.nullable(),
+});
+
+export const portionResult = z.object({ label: z.string(), grams: numberResult });
+export const targetValuesResult = z.object({ kcal: numberResult, proteinG: numberResult });
+export const targetsResult = targetValuesResult.extend({ mode: z.string(), effectiveFrom: z.string() }).nullable();
+
+const entryResult = z.object({
+  id: z.string(),
+  date: z.string(),
+  time: z.string(),
+  mealGroupId: z.string().nullable(),
+  foodId: z.string().nullable(),
+  name: z.string(),
+  grams: numberResult.nullable(),
+  portion: portionResult.nullable(),
+  ...nutrientsResult.shape,
+  origin: z.string(),
+});
+
+export const dayEntriesResult = z.object({
+  entries: z.array(entryResult),
+  totals: nutrientsResult,
+  remaining: targetValuesResult.nullable(),
+});
+
+export const weighInResult = z.object({
+  id: z.string(),
+  date: z.string(),
+  time: z.string(),
+  kg: numberResult,
+  weightText: z.string(),
+  source: z.string(),
+});
+
+export const setResult = z.object({
+  id: z.string(),
+  sessionId: z.string(),
+  exerciseId: z.string(),
+  exerciseName: z.string().nullable(),
+  setIndex: numberResult,
+  reps: numberResult,
+  loadKg: numberResult,
+  loadText: z.string(),
+});
+
+// The `…Text` fields hold a mass in the user's unit, so that a model never has to convert one.
+
+export function toEntryResult(entry) {
+  return entryResult.parse(entry);
+}
+
+export function toWeighInResult(weighIn, units) {
+  return weighInResult.parse({ ...weighIn, weightText: formatMass(weighIn.kg, units) });
+}
+
+/** `exercise` is null if it has been deleted. */
+export function toSetResult(setLog, exercise, units) {
+  return setResult.parse({
+    ...setLog,
+    exerciseName: exercise?.name ?? null,
+    loadText: formatMass(setLog.loadKg, units),
+  });
+}

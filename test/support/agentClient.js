@@ -1,0 +1,23 @@
+import { Client, StreamableHTTPClientTransport } from '@modelcontextprotocol/client';
+import { AGENT_ORIGIN } from '../../dev/emulatorSettings.js';
+
+export const MCP_REVISIONS = ['2025-11-25', '2026-07-28'];
+
+/** Calls a tool over plain HTTP. Resolves to `{ status, headers, body }`, also for an error status. */
+export async function postToolCall({ token, origin = AGENT_ORIGIN }, name, input = {}) {
+  const response = await fetch(`${origin}/v1/tools/${name}`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
+    body: JSON.stringify(input),
+  });
+  return { status: response.status, headers: response.headers, body: await response.json() };
+}
+
+/** Resolves to the official MCP client, connected with a bearer token in one of `MCP_REVISIONS`. */
+export async function connectMcpClient({ token, origin = AGENT_ORIGIN, revision = MCP_REVISIONS[0] }) {
+  const versionNegotiation = { mode: revision === MCP_REVISIONS[0] ? 'legacy' : 'auto' };
+  const client = new Client({ name: 'test-client', version: '1.0.0' }, { versionNegotiation });
+  const requestInit = { headers: { authorization: `Bearer ${token}` } };
+  await client.connect(new StreamableHTTPClientTransport(new URL(`${origin}/mcp`), { requestInit }));
+  return client;
+}
