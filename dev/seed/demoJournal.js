@@ -1,37 +1,12 @@
-import { toLocalDate } from '@plateline/domain';
 import { importRecords } from '../emulatorAdmin.js';
+import { generateJournal, generateOnboardedJournal } from './generateJournal.js';
+
+const DEMO_DAY_COUNT = 56;
 
 export function seedEmptyJournal({ userId, now, profile }) {
-  const createdAt = now.toISOString();
-  const syncFields = { createdAt, updatedAt: createdAt, writerId: 'seed', deleted: false };
-  const today = toLocalDate(now);
-  const goalFields = { goal: 'lose', rateKgPerWeek: 0.5, proteinGPerKg: 1.8 };
-  return importRecords(userId, {
-    profile: [
-      {
-        ...syncFields,
-        id: userId,
-        units: 'kg',
-        sex: 'm',
-        heightCm: 180,
-        ...goalFields,
-        tz: 'UTC',
-        healthSync: false,
-        ...profile,
-      },
-    ],
-    targets: [
-      {
-        ...syncFields,
-        id: today,
-        effectiveFrom: today,
-        kcal: 2200,
-        proteinG: 150,
-        mode: 'provisional',
-        tdeeKcal: null,
-      },
-    ],
-  });
+  return importRecords(userId, generateOnboardedJournal({ userId, createdAt: now, profile }));
 }
 
-export const seedDemoJournal = seedEmptyJournal;
+export function seedDemoJournal({ userId, now, profile }) {
+  return importRecords(userId, generateJournal({ userId, now, dayCount: DEMO_DAY_COUNT, profile }));
+}

@@ -9,9 +9,9 @@ async function hasAuthUser({ email }) {
 
 /** Creates the test logins that the emulators lack. Records logged in an earlier run are kept. */
 export async function seedTestLogins() {
-  for (const login of [NEW_LOGIN, DEMO_LOGIN]) {
-    if (!(await hasAuthUser(login))) await adminAuth.createUser(login);
-  }
-  const { uid } = await adminAuth.getUserByEmail(DEMO_LOGIN.email);
+  if (!(await hasAuthUser(NEW_LOGIN))) await adminAuth.createUser(NEW_LOGIN);
+  if (await hasAuthUser(DEMO_LOGIN)) return;
+
+  const { uid } = await adminAuth.createUser(DEMO_LOGIN);
   await seedDemoJournal({ userId: uid, now: new Date() });
 }

@@ -1,3 +1,4 @@
+export { getChangeLogName } from './changeLog.js';
 export { openJournal } from './journal.js';
 export { removeSyncedRecords } from './removeSyncedRecords.js';
 export { StorageReadError } from './storedValues.js';

@@ -1,6 +1,7 @@
 import { createNextVersion } from '@plateline/domain';
 import { limitAsync } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { createChangeLogPatches } from './changeLog.js';
 import { CURSORS_KEY, DEVICE_KEY, RESET_MARKER_KEY, UNSENT_KEY } from './keys.js';
 import { createQueryCache } from './queryCache.js';
 import { removeSyncedRecords } from './removeSyncedRecords.js';
@@ -62,6 +63,7 @@ export async function openJournal({ userStorage, clock, createId }) {
       const items = results.filter(({ next }) => next).map(({ collection, next }) => ({ collection, slot: next }));
       if (items.length > 0) {
         await putSlots(values, items);
+        values.applyPatches(createChangeLogPatches(values, results));
         items.forEach(({ collection }) => queryCache.invalidateCollection(collection));
         store.setState(readState());
         flush();

@@ -1,0 +1,87 @@
+import { createEntryFields, createFoodFields, getWeekday, toLocalInstant } from '@plateline/domain';
+import { addMinutes } from 'date-fns/addMinutes';
+import { keyBy, range } from 'es-toolkit';
+import { listCatalogFoods } from '../functions/fdc/catalog.js';
+import { createSeedRecord } from './seedRecord.js';
+
+const FORGOTTEN_DINNER_PROBABILITY = 0.05;
+const WEEKEND_PORTION_FACTOR = 1.15;
+const VARIANT_WORDS =
+  'organic light classic smoked spicy frozen roasted homemade mini wholegrain salted creamy crunchy rustic premium everyday'.split(
+    ' ',
+  );
+
+// Each menu maps a FoodData Central id to grams.
+const MEALS = [
+  {
+    time: '07:40',
+    menus: [
+      { 173904: 80, 2705424: 300 },
+      { 173904: 90, 173944: 120 },
+      { 171287: 200, 2707710: 70 },
+    ],
+  },
+  {
+    time: '12:30',
+    menus: [
+      { 171477: 200, 2708414: 260 },
+      { 2706311: 200, 2708357: 300 },
+    ],
+  },
+  {
+    time: '16:00',
+    menus: [
+      { 2705747: 200, 2709215: 200 },
+      { 2710742: 35, 173944: 120 },
+    ],
+  },
+  {
+    time: '19:15',
+    menus: [
+      { 2706285: 160, 2709383: 280 },
+      { 2705824: 180, 2709697: 220, 2709645: 150 },
+      { 2706437: 400, 2708402: 230 },
+      { 2706028: 200, 2708400: 250 },
+    ],
+  },
+];
+
+const catalogFoods = listCatalogFoods();
+const foodsBySourceId = keyBy(catalogFoods, ({ sourceId }) => sourceId);
+
+/** About eight entries and 2,200 kcal. Now and then everything after lunch is missing from the log. */
+export function generateDayEntries({ date, random }) {
+  const loggedMeals = random() < FORGOTTEN_DINNER_PROBABILITY ? MEALS.slice(0, 2) : MEALS;
+  const dayFactor = [0, 6].includes(getWeekday(date)) ? WEEKEND_PORTION_FACTOR : 1;
+
+  return loggedMeals.flatMap(({ time, menus }, mealIndex) => {
+    const mealGroupId = `meal-${date}-${mealIndex}`;
+    return Object.entries(menus[Math.floor(random() * menus.length)]).map(([sourceId, menuGrams]) => {
+      const grams = Math.round((menuGrams * dayFactor * (0.85 + random() * 0.3)) / 5) * 5;
+      const fields = createEntryFields({ food: foodsBySourceId[sourceId], grams, date, time, mealGroupId });
+      return createSeedRecord(`entry-of-${mealGroupId}-${sourceId}`, fields, toLocalInstant(date, time));
+    });
+  });
+}
+
+/** The foods of the menus, and variants of catalog foods up to `savedFoodCount`. */
+export function generateSavedFoods({ savedFoodCount, createdAt }) {
+  const menuSourceIds = new Set(MEALS.flatMap(({ menus }) => menus.flatMap(Object.keys)));
+  const menuFoods = [...menuSourceIds].map((sourceId) => foodsBySourceId[sourceId]);
+  const variants = range(savedFoodCount - menuFoods.length).map((index) => {
+    const food = catalogFoods[index % catalogFoods.length];
+    const variantWord = VARIANT_WORDS[Math.floor(index / catalogFoods.length) % VARIANT_WORDS.length];
+    return {
+      ...food,
+      id: `variant-${index}`,
+      source: 'custom',
+      sourceId: null,
+      barcode: null,
+      name: `${food.name}, ${variantWord}`,
+    };
+  });
+
+  return [...menuFoods, ...variants].map((food, index) =>
+    createSeedRecord(food.id, createFoodFields(food), addMinutes(createdAt, index)),
+  );
+}
