@@ -1,8 +1,86 @@
 import { z } from 'zod';
-import { createRecordSchema, dateSchema } from './fields.js';
+import { createRecordSchema, dateSchema, idSchema, nameSchema } from './fields.js';
 import { targetsSchema } from './targets.js';
 
+const nullableNumberSchema = z.number().nullable();
 const targetValuesSchema = targetsSchema.pick({ kcal: true, proteinG: true });
+
+// `days` omits the days before the journal began. Means cover the counted days and are null without one.
+const intakeSchema = z.object({
+  days: z.array(z.object({ date: dateSchema, kcal: z.number(), targetKcal: z.number(), isCounted: z.boolean() })),
+  meanKcal: nullableNumberSchema,
+  meanTargetKcal: nullableNumberSchema,
+});
+
+const proteinSchema = z.object({
+  dayCount: z.int(),
+  meanG: nullableNumberSchema,
+  meanTargetG: nullableNumberSchema,
+  percent: nullableNumberSchema,
+});
+
+// Rates are signed and in kg per week. `windowRateKg` covers the estimate's window.
+const weightSchema = z.object({
+  weightCount: z.int(),
+  trendKg: nullableNumberSchema,
+  weekChangeKg: nullableNumberSchema,
+  windowRateKg: nullableNumberSchema,
+  goalRateKg: z.number(),
+});
+
+const trainingSchema = z.object({
+  sessionCount: z.int(),
+  setCount: z.int(),
+  lifts: z.array(
+    z.object({ exerciseId: idSchema, name: nameSchema, fromKg: z.number(), toKg: z.number(), isStalled: z.boolean() }),
+  ),
+});
+
+const estimateSchema = z.object({
+  tdeeKcal: nullableNumberSchema,
+  meanIntakeKcal: nullableNumberSchema,
+  trendChangeKg: nullableNumberSchema,
+  elapsedDayCount: nullableNumberSchema,
+  historyDayCount: z.int(),
+  fullyLoggedDayCount: z.int(),
+  missingRequirements: z.array(z.object({ id: z.string(), count: z.int(), requiredCount: z.int() })),
+});
+
+// `limits` lists, in the order applied, each limit that changed the target, with the target after it.
+const calculationSchema = z.object({
+  goalOffsetKcal: z.number(),
+  proteinGPerKg: z.number(),
+  allowedChangeKcal: z.int(),
+  limits: z.array(
+    z.object({ id: z.enum(['maintenance', 'floor', 'ceiling', 'noDecrease', 'weeklyChange']), kcal: z.int() }),
+  ),
+});
+
+// The previous review's change. `currentValue` is null when this week's records cannot show it.
+const followUpSchema = z.object({
+  weekStart: dateSchema,
+  change: z.string(),
+  label: z.string(),
+  unit: z.enum(['number', 'percent', 'kcal', 'kg']),
+  previousValue: nullableNumberSchema,
+  currentValue: nullableNumberSchema,
+  isResolved: z.boolean(),
+});
+
+export const reviewFiguresSchema = z.object({
+  effectiveFrom: dateSchema,
+  // What the chosen rule measured, and the exercise that it named, if any. The next review follows them up.
+  ruleValue: nullableNumberSchema,
+  ruleSubjectId: idSchema.nullable(),
+  intake: intakeSchema,
+  protein: proteinSchema,
+  weight: weightSchema,
+  training: trainingSchema,
+  estimate: estimateSchema,
+  calculation: calculationSchema.nullable(),
+  followUp: followUpSchema.nullable(),
+  excludedDates: z.array(dateSchema),
+});
 
 // The id is `weekStart`.
 export const reviewSchema = createRecordSchema({
@@ -12,4 +90,6 @@ export const reviewSchema = createRecordSchema({
   change: z.string(),
   oldTargets: targetValuesSchema,
   newTargets: targetValuesSchema,
+  // The server can be newer than an installed app. Figures that the app cannot parse must not hide the review itself.
+  figures: reviewFiguresSchema.nullable().catch(null),
 });

@@ -1,1 +1,4 @@
-export {};
+export * from './createReview.js';
+export { MAX_REPEAT_COUNT } from './ruleEvaluation.js';
+export * from './schedule.js';
+export { MAX_WEEKLY_CHANGE_KCAL } from './targetChange.js';

@@ -1,3 +1,5 @@
-export function runReview() {
-  return {};
+import { ensureDueReview } from './ensureDueReview.js';
+
+export async function runReview(_data, context) {
+  return { review: await ensureDueReview(context) };
 }

@@ -1,0 +1,85 @@
+import { groupBy, keyBy, meanBy, partition, round, sumBy } from 'es-toolkit';
+import { getWeekday, listDates, shiftDate } from '../calendar/dates.js';
+import { EVENING_START_TIME, isFullyLogged } from '../targets/dailyIntakes.js';
+import { ESTIMATE_WINDOW_DAYS } from '../targets/expenditure.js';
+import { findTargetsForDate } from '../targets/targetsHistory.js';
+
+const WEEKEND_WEEKDAYS = [0, 6];
+const MISSED_EVENING_MAX_RATIO = 0.8;
+// A day's protein is judged only when entries with known protein supply this share of its energy.
+const MIN_KNOWN_MACROS_RATIO = 0.75;
+
+function calculateMean(days, getValue) {
+  return days.length > 0 ? meanBy(days, getValue) : null;
+}
+
+// Rounded so that floating-point error cannot move a value that is exactly on a threshold across it.
+function calculateMeanPercent(days, getRatio) {
+  return days.length > 0 ? round(meanBy(days, getRatio) * 100, 6) : null;
+}
+
+/** Means over the counted (fully logged) days among `days`; each is null when there is none. */
+function summarizePeriod(days) {
+  const countedDays = days.filter(({ isCounted }) => isCounted);
+  return {
+    days,
+    countedDays,
+    percent: calculateMeanPercent(countedDays, ({ kcal, targetKcal }) => kcal / targetKcal),
+    meanKcal: calculateMean(countedDays, ({ kcal }) => kcal),
+    meanTargetKcal: calculateMean(countedDays, ({ targetKcal }) => targetKcal),
+  };
+}
+
+function hasKnownMacros({ entries, kcal }) {
+  return sumBy(entries, (entry) => (entry.proteinG === null ? 0 : entry.kcal)) >= kcal * MIN_KNOWN_MACROS_RATIO;
+}
+
+function summarizeProtein(countedDays) {
+  const days = countedDays.filter(hasKnownMacros);
+  return {
+    dayCount: days.length,
+    percent: calculateMeanPercent(days, ({ proteinG, targetProteinG }) => proteinG / targetProteinG),
+    meanG: calculateMean(days, ({ proteinG }) => proteinG),
+    meanTargetG: calculateMean(days, ({ targetProteinG }) => targetProteinG),
+  };
+}
+
+function isMissingEvening({ entries, status, kcal, targetKcal, lastEntryTime }) {
+  if (status || entries.length === 0) return false;
+  return kcal < targetKcal * MISSED_EVENING_MAX_RATIO && lastEntryTime < EVENING_START_TIME;
+}
+
+/** The food logged in the 7, 14 and 28 days before `sunday`. No period includes a day before `startDate`. */
+export function collectIntakeFacts({ sunday, startDate, dailyIntakes, entries, targetsHistory }) {
+  const intakesByDate = keyBy(dailyIntakes, ({ date }) => date);
+  const entriesByDate = groupBy(entries, ({ date }) => date);
+
+  function describeDay(date) {
+    const intake = intakesByDate[date];
+    const targets = findTargetsForDate(targetsHistory, date);
+    return {
+      ...(intake ?? { date, kcal: 0, targetKcal: targets.kcal }),
+      targetProteinG: targets.proteinG,
+      entries: entriesByDate[date] ?? [],
+      isCounted: Boolean(intake) && isFullyLogged(intake),
+    };
+  }
+
+  const days = listDates(shiftDate(sunday, -ESTIMATE_WINDOW_DAYS), shiftDate(sunday, -1))
+    .filter((date) => date >= startDate)
+    .map(describeDay);
+  const [weekendDays, workingDays] = partition(days, ({ date }) => WEEKEND_WEEKDAYS.includes(getWeekday(date)));
+  const week = summarizePeriod(days.slice(-7));
+
+  return {
+    week,
+    fortnight: summarizePeriod(days.slice(-14)),
+    month: summarizePeriod(days),
+    weekends: summarizePeriod(weekendDays),
+    weekdays: summarizePeriod(workingDays),
+    saturday: summarizePeriod(days.slice(-1)),
+    protein: summarizeProtein(week.countedDays),
+    uncountedDays: week.days.filter(({ isCounted }) => !isCounted),
+    missedEveningDays: week.days.filter(isMissingEvening),
+  };
+}

@@ -1,0 +1,37 @@
+import { countDaysBetween, getWeekday, shiftDate } from '../calendar/dates.js';
+
+export const REVIEW_HOUR = 18;
+export const REVIEW_TIME = `${REVIEW_HOUR}:00`;
+const MIN_JOURNAL_AGE_DAYS = 3;
+
+// The collections whose earliest `date` is the start of the journal.
+export const JOURNAL_START_COLLECTIONS = ['foodEntries', 'weighIns', 'dayStatuses', 'sessions'];
+
+/** The Sunday on which the review of the seven days from `weekStart` is due. */
+export function getReviewSunday(weekStart) {
+  return shiftDate(weekStart, 7);
+}
+
+/** The `weekStart` of the latest review that is due at the user's local `date` and `time`. */
+export function getDueWeekStart({ date, time }) {
+  const weekday = getWeekday(date);
+  const daysSinceDue = weekday === 0 && time < REVIEW_TIME ? 7 : weekday;
+  return shiftDate(date, -daysSinceDue - 7);
+}
+
+/** The earliest `date` in `records` (lists by collection name), or null for an empty journal. */
+export function findEarliestDate(records) {
+  const dates = JOURNAL_START_COLLECTIONS.flatMap((collection) => records[collection].map(({ date }) => date));
+  return dates.sort()[0] ?? null;
+}
+
+export function isWeekReviewable({ weekStart, earliestDate }) {
+  return earliestDate !== null && countDaysBetween(earliestDate, getReviewSunday(weekStart)) >= MIN_JOURNAL_AGE_DAYS;
+}
+
+/** The first Sunday after the due one that brings a review to a journal that began on `earliestDate`. */
+export function getNextReviewSunday({ dueWeekStart, earliestDate }) {
+  let weekStart = shiftDate(dueWeekStart, 7);
+  while (!isWeekReviewable({ weekStart, earliestDate })) weekStart = shiftDate(weekStart, 7);
+  return getReviewSunday(weekStart);
+}

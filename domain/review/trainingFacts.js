@@ -1,0 +1,43 @@
+import { groupBy, sum } from 'es-toolkit';
+import { shiftDate } from '../calendar/dates.js';
+import { getExerciseName } from '../training/commonExercises.js';
+import { listProgramSlots } from '../training/programs.js';
+import { computeProgression, listLoadChanges } from '../training/progression.js';
+import { listSessionSets } from '../training/sessions.js';
+import { planNextWorkout } from '../training/workouts.js';
+
+/** Merges one exercise's `changes` (oldest first) into its net change, counted from its last drop if it has one. */
+function mergeLoadChanges(changes) {
+  const dropIndex = changes.findLastIndex(({ direction }) => direction === 'dropped');
+  const [first, ...rest] = changes.slice(Math.max(dropIndex, 0));
+  // An exercise can progress in several slots. Only changes that continue from the same load belong to this slot.
+  const toKg = rest.reduce((loadKg, change) => (change.fromKg === loadKg ? change.toKg : loadKg), first.toKg);
+  return { exerciseId: first.exerciseId, fromKg: first.fromKg, toKg, isStalled: dropIndex >= 0 };
+}
+
+/** The workouts and load changes of the seven days before `sunday`. `training` is as `computeProgression` takes it. */
+export function collectTrainingFacts({ sunday, training, exercises }) {
+  const range = { from: shiftDate(sunday, -7), to: shiftDate(sunday, -1) };
+  const countSets = (session) => listSessionSets(session, training.setLogs).length;
+  const sessions = training.sessions
+    .filter(({ date }) => date >= range.from && date <= range.to)
+    .filter((session) => session.state === 'done' || countSets(session) > 0);
+
+  const lifts = Object.values(groupBy(listLoadChanges(training, range), ({ exerciseId }) => exerciseId))
+    .map(mergeLoadChanges)
+    .map((lift) => ({ ...lift, name: getExerciseName(exercises, lift.exerciseId) }));
+  const nextWorkout = planNextWorkout(training);
+
+  return {
+    sessionCount: sessions.length,
+    setCount: sum(sessions.map(countSets)),
+    lifts,
+    stalledLift: lifts.find(({ isStalled }) => isStalled) ?? null,
+    risingExerciseIds: lifts.filter(({ isStalled }) => !isStalled).map(({ exerciseId }) => exerciseId),
+    loadKgByExerciseId: new Map([
+      ...listProgramSlots(training.program).map((slot) => [slot.exerciseId, computeProgression(training, slot).loadKg]),
+      ...lifts.map(({ exerciseId, toKg }) => [exerciseId, toKg]),
+    ]),
+    nextWorkout: nextWorkout && { dayName: nextWorkout.name, programName: training.program.name },
+  };
+}

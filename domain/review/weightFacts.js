@@ -1,0 +1,56 @@
+import { clamp } from 'es-toolkit';
+import { shiftDate } from '../calendar/dates.js';
+import { calculateBmi, isUnderweight } from '../goals/goalLimits.js';
+import { getSignedRateKg } from '../targets/adaptiveTargets.js';
+
+const RAPID_LOSS = { minHistoryDays: 21, minWeightCount: 2, goalMarginPercent: 0.25, minPercent: 1, maxPercent: 1.5 };
+
+function calculateWeeklyRateKg({ trendChangeKg, elapsedDayCount }) {
+  return elapsedDayCount > 0 ? (trendChangeKg / elapsedDayCount) * 7 : null;
+}
+
+// The movement of the charted trend line. It is null unless the week added a point to an existing line.
+function calculateWeekChangeKg(trendPoints, weekStart) {
+  const points = trendPoints.slice(
+    Math.max(
+      0,
+      trendPoints.findLastIndex(({ date }) => date <= weekStart),
+    ),
+  );
+  return points.length > 1 ? points.at(-1).trendKg - points[0].trendKg : null;
+}
+
+function calculateMaxWeeklyLossKg({ trendKg, goalRateKg }) {
+  const goalLossPercent = (-goalRateKg / trendKg) * 100;
+  const { goalMarginPercent, minPercent, maxPercent } = RAPID_LOSS;
+  return (clamp(goalLossPercent + goalMarginPercent, minPercent, maxPercent) / 100) * trendKg;
+}
+
+/** The weight trend as of `sunday`. Rates are signed and in kg per week; a figure that the data cannot give is null. */
+export function collectWeightFacts({ sunday, estimate, profile }) {
+  const { trendPoints, trendKg, historyDayCount } = estimate;
+  const countWeightsFrom = (fromDate) => trendPoints.filter(({ date }) => date >= fromDate && date < sunday).length;
+  const weekStart = shiftDate(sunday, -7);
+  const body = { weightKg: trendKg, heightCm: profile.heightCm };
+
+  const fortnightWeightCount = countWeightsFrom(shiftDate(sunday, -14));
+  const goalRateKg = getSignedRateKg(profile);
+  const windowRateKg = calculateWeeklyRateKg(estimate);
+  const isLossMeasurable =
+    windowRateKg !== null &&
+    historyDayCount >= RAPID_LOSS.minHistoryDays &&
+    fortnightWeightCount >= RAPID_LOSS.minWeightCount;
+
+  return {
+    trendKg,
+    weightCount: countWeightsFrom(weekStart),
+    fortnightWeightCount,
+    goalRateKg,
+    windowRateKg,
+    weekChangeKg: calculateWeekChangeKg(trendPoints, weekStart),
+    weeklyLossKg: isLossMeasurable ? -windowRateKg : null,
+    isLosingRapidly: isLossMeasurable && -windowRateKg > calculateMaxWeeklyLossKg({ trendKg, goalRateKg }),
+    bmi: trendKg === null ? null : calculateBmi(body),
+    needsMaintenance: trendKg !== null && profile.goal === 'lose' && isUnderweight(body),
+  };
+}

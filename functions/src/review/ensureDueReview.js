@@ -1,0 +1,59 @@
+import {
+  COACH_ENTITLEMENT_ID,
+  createReview,
+  getDueWeekStart,
+  hasCoachAccess,
+  isWeekReviewable,
+} from '@plateline/domain';
+import { toUserDateTime } from '../userTime.js';
+import { readEarliestDate, readLoggedRecords, readPlan } from './reviewRecords.js';
+import { rewordChange } from './rewordChange.js';
+
+// A later review exists when the user has since travelled west. Targets are missing while onboarding is still syncing.
+function canReviewWeek({ targetsHistory, previousReviews }, weekStart) {
+  return targetsHistory.length > 0 && previousReviews.every((review) => review.weekStart < weekStart);
+}
+
+/** `sentences` maps a template sentence to its rewording. */
+function commitReview(journal, { input, sentences }) {
+  return journal.runOptimisticTransaction(async (transaction) => {
+    // Read again, because the goal may have been edited or the review created while the model was answering.
+    const plan = await readPlan(transaction, input.weekStart);
+    if (!canReviewWeek(plan, input.weekStart)) return transaction.getRecord('reviews', input.weekStart);
+
+    const { review, targets } = createReview({ ...input, ...plan });
+    if (targets) transaction.writeRecord('targets', targets, await transaction.getVersion('targets', targets.id));
+    return transaction.writeRecord('reviews', { ...review, change: sentences.get(review.change) ?? review.change });
+  });
+}
+
+async function rewordForSubscriber({ journal, languageModel }, input) {
+  const entitlement = await journal.getRecord('entitlements', COACH_ENTITLEMENT_ID);
+  if (!hasCoachAccess(entitlement, input.now)) return new Map();
+  const plan = await readPlan(journal, input.weekStart);
+  if (!canReviewWeek(plan, input.weekStart)) return new Map();
+
+  const { review } = createReview({ ...input, ...plan });
+  return new Map([[review.change, await rewordChange(languageModel, review)]]);
+}
+
+/**
+ * Resolves to the latest due Review, creating it and its Targets exactly once, or to null when the journal is too young.
+ * With the review already created, it costs one read, plus one for the profile unless `loadedProfile` is given.
+ */
+export async function ensureDueReview(context, loadedProfile) {
+  const { journal, clock } = context;
+  const { tz } = loadedProfile ?? (await journal.getProfile());
+  const now = clock.now();
+  const { date: today, time } = toUserDateTime(now, tz);
+  const weekStart = getDueWeekStart({ date: today, time });
+
+  const existingReview = await journal.getRecord('reviews', weekStart);
+  if (existingReview) return existingReview;
+  const earliestDate = await readEarliestDate(journal);
+  if (!isWeekReviewable({ weekStart, earliestDate })) return null;
+
+  const input = { weekStart, today, now, earliestDate, ...(await readLoggedRecords(journal, { weekStart, today })) };
+  // The model is called outside the transaction, which may be repeated.
+  return commitReview(journal, { input, sentences: await rewordForSubscriber(context, input) });
+}
