@@ -1,4 +1,4 @@
-import { pick, sortBy } from 'es-toolkit';
+import { groupBy, pick, sortBy } from 'es-toolkit';
 import { calculateNutrients, NUTRIENT_NAMES } from './macros.js';
 
 // These functions return a record's own fields. The journal adds the id and the sync fields.
@@ -29,6 +29,12 @@ export function createQuickAddFields({
 
 export function sortEntries(entries) {
   return sortBy(entries, ['date', 'time', 'createdAt', 'id']);
+}
+
+/** Returns one `{ time, entries }` per distinct time of one day's `entries`, earliest first. */
+export function groupEntriesByTime(entries) {
+  const entriesByTime = groupBy(sortEntries(entries), ({ time }) => time);
+  return Object.entries(entriesByTime).map(([time, timeEntries]) => ({ time, entries: timeEntries }));
 }
 
 /** Copies keep their times and order. Entries that shared a meal share a new one. */
