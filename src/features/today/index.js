@@ -1,5 +1,1 @@
-import { Screen } from '@/shared/components';
-
-export function TodayScreen() {
-  return <Screen title="Today" />;
-}
+export { TodayScreen } from './screens/TodayScreen';

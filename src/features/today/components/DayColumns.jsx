@@ -1,0 +1,61 @@
+import { shiftDate } from '@plateline/domain';
+import { useScrollToTop } from '@react-navigation/native';
+import { memo, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { HealthBanner } from '@/features/health';
+import { TodayReviewCard } from '@/features/reviews';
+import { DayWeightRow } from '@/features/weight';
+import { SyncBanner } from '@/shared/components';
+import { useIsWide } from '@/shared/hooks';
+import { layoutStyles, spacing } from '@/shared/theme';
+import { useJournalDay } from '../hooks/useJournalDay';
+import { ADD_BUTTONS_CLEARANCE } from './AddFoodButtons';
+import { DayEntries } from './DayEntries';
+import { DayStatusBanner } from './DayStatusBanner';
+import { IntakeCard } from './IntakeCard';
+import { UsualStrip } from './UsualStrip';
+import { YesterdayPromptCard } from './YesterdayPromptCard';
+
+const SUMMARY_COLUMN_WIDTH = 328;
+
+/** Only styles depend on the width, so that folding the phone keeps every open sheet and its typed text. */
+export const DayColumns = memo(function DayColumns({ date, today, ...dayEntriesProps }) {
+  const isWide = useIsWide();
+  const day = useJournalDay(date, today);
+  const previousDay = useJournalDay(shiftDate(date, -1), today);
+  const scrollRef = useRef(null);
+
+  useScrollToTop(scrollRef);
+  useEffect(() => {
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [date]);
+
+  return (
+    <ScrollView ref={scrollRef} style={styles.scrollView}>
+      <View testID="day-columns" style={[styles.columns, isWide && styles.wideColumns]}>
+        <View style={[layoutStyles.stack, isWide && styles.wideSummaryColumn]}>
+          <SyncBanner />
+          {day.targets && <IntakeCard entries={day.entries} targets={day.targets} />}
+          {day.completeness && <DayStatusBanner date={date} completeness={day.completeness} />}
+          {date === today && <YesterdayPromptCard yesterday={previousDay} />}
+          {date === today && <TodayReviewCard />}
+          <DayWeightRow date={date} />
+          <HealthBanner />
+        </View>
+        <View style={[styles.foodColumn, isWide && layoutStyles.fill]}>
+          <UsualStrip date={date} today={today} />
+          <DayEntries day={day} previousDay={previousDay} today={today} {...dayEntriesProps} />
+        </View>
+      </View>
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Cancels the screen's padding, so that the scroll indicator and the Usual strip reach the edge.
+  scrollView: { marginHorizontal: -spacing.md },
+  columns: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: ADD_BUTTONS_CLEARANCE },
+  wideColumns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  wideSummaryColumn: { width: SUMMARY_COLUMN_WIDTH },
+  foodColumn: { gap: spacing.md },
+});

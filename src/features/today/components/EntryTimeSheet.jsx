@@ -1,0 +1,44 @@
+import { dateSchema, formatCalendarDate, timeInputSchema } from '@plateline/domain';
+import { useController } from 'react-hook-form';
+import { z } from 'zod';
+import { Button, DateField, FormField, Sheet } from '@/shared/components';
+import { useSchemaForm } from '@/shared/hooks';
+import { useEntryActions } from '../hooks/useEntryActions';
+
+const formSchema = z.object({ date: dateSchema, time: timeInputSchema });
+
+export function EntryTimeSheet({ entry, onClose }) {
+  const { saveEntry } = useEntryActions();
+  const { control, submit } = useSchemaForm({
+    schema: formSchema,
+    defaultValues: { date: entry.date, time: entry.time },
+    onSubmit: handleSubmit,
+  });
+  const { field: dateField } = useController({ control, name: 'date' });
+
+  async function handleSubmit({ date, time }) {
+    const isUnchanged = date === entry.date && time === entry.time;
+    const destination = date === entry.date ? time : `${formatCalendarDate(date)} at ${time}`;
+    if (isUnchanged || (await saveEntry({ id: entry.id, date, time }, `Moved ${entry.name} to ${destination}`)))
+      onClose();
+  }
+
+  return (
+    <Sheet
+      title="Change time or date"
+      subtitle={entry.name}
+      footer={<Button title="Save" onPress={submit} />}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="time"
+        label="Time"
+        hint="Digits are enough: 1830 is 18:30."
+        inputMode="numeric"
+        onSubmitEditing={submit}
+      />
+      <DateField value={dateField.value} onChange={dateField.onChange} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import Repeat from 'lucide-react-native/icons/repeat';
+import { StyleSheet, Text, View } from 'react-native';
+import { Touchable } from '@/shared/components';
+import { colors, layoutStyles, spacing, surfaceStyles, textStyles } from '@/shared/theme';
+import { formatTotalKcal } from '../entryLabels';
+import { EntryRow } from './EntryRow';
+
+export function TimeGroupCard({ time, entries, isToday, onOpenEntry, onLogAgain }) {
+  return (
+    <View style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.heading}>
+          <Text role="heading" style={styles.time}>
+            {time}
+          </Text>
+          <Text style={textStyles.caption}>{formatTotalKcal(entries)}</Text>
+        </View>
+        <Touchable label={`Log again today: ${time}`} style={styles.action} onPress={() => onLogAgain(entries)}>
+          <Repeat size={textStyles.secondary.fontSize} color={colors.textSecondary} />
+          <Text style={styles.actionText}>{isToday ? 'Log again' : 'Log again today'}</Text>
+        </Touchable>
+      </View>
+      {entries.map((entry) => (
+        <EntryRow key={entry.id} entry={entry} onOpen={onOpenEntry} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...surfaceStyles.row, overflow: 'hidden' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.md,
+    backgroundColor: colors.surfaceRaised,
+  },
+  heading: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  time: { ...textStyles.numberSmall, fontWeight: '700', color: colors.text },
+  action: { ...layoutStyles.row, paddingHorizontal: spacing.md },
+  actionText: { ...textStyles.caption, fontWeight: '600', color: colors.textSecondary },
+});

@@ -1,0 +1,72 @@
+import { createAmountFields, createEntryFields, formatAmount, getDefaultAmount, toLocalTime } from '@plateline/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Star from 'lucide-react-native/icons/star';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { Section, Touchable } from '@/shared/components';
+import { useServices } from '@/shared/state';
+import { colors, layoutStyles, sizes, spacing, surfaceStyles, textStyles } from '@/shared/theme';
+import { formatEntryLabel } from '../entryLabels';
+import { useEntryActions } from '../hooks/useEntryActions';
+import { useUsualFoods } from '../hooks/useUsualFoods';
+
+const MAX_TILE_WIDTH = 208;
+
+function UsualFoodTile({ food, amount, onPress }) {
+  const label = formatEntryLabel({ name: food.name, ...createAmountFields(food.per100g, amount) });
+
+  return (
+    <Touchable label={`Log usual ${label}`} style={styles.tile} onPress={onPress}>
+      <Plus size={sizes.smallIcon} color={colors.accent} />
+      <View style={styles.texts}>
+        <Text numberOfLines={2} style={textStyles.secondaryStrong}>
+          {food.name}
+        </Text>
+        <Text style={textStyles.caption}>{formatAmount(amount)}</Text>
+      </View>
+      {food.usual && <Star size={textStyles.caption.fontSize} color={colors.textTertiary} fill={colors.textTertiary} />}
+    </Touchable>
+  );
+}
+
+export function UsualStrip({ date, today }) {
+  const { clock } = useServices();
+  const { saveEntry } = useEntryActions();
+  const { usualFoods, lockOrder } = useUsualFoods(today);
+
+  function logFood(food, amount) {
+    lockOrder();
+    const fields = createEntryFields({ food, ...amount, date, time: toLocalTime(clock.now()) });
+    return saveEntry(fields, `Logged ${formatEntryLabel(fields)}`);
+  }
+
+  if (usualFoods.length === 0) return null;
+  return (
+    <Section title="Usual">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.tiles}
+      >
+        {usualFoods.map(({ food, lastAmount }) => {
+          const amount = getDefaultAmount(food, lastAmount);
+          return <UsualFoodTile key={food.id} food={food} amount={amount} onPress={() => logFood(food, amount)} />;
+        })}
+      </ScrollView>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The strip runs to the edge of the screen, which shows that it scrolls.
+  strip: { marginHorizontal: -spacing.md },
+  tiles: { gap: spacing.sm, paddingHorizontal: spacing.md },
+  tile: {
+    ...surfaceStyles.row,
+    ...layoutStyles.row,
+    maxWidth: MAX_TILE_WIDTH,
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.sm + spacing.xs,
+  },
+  texts: { flexShrink: 1 },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { Button, Card } from '@/shared/components';
+import { colors, layoutStyles, spacing, textStyles } from '@/shared/theme';
+import { formatTotalKcal } from '../entryLabels';
+import { useDayStatusWrite } from '../hooks/useDayStatusWrite';
+
+/** Asks about a `yesterday` (a result of `useJournalDay`) that does not count, until the user marks it. */
+export function YesterdayPromptCard({ yesterday }) {
+  const { date, entries, completeness } = yesterday;
+  const markDay = useDayStatusWrite(date);
+
+  if (completeness !== 'incomplete' && completeness !== 'empty') return null;
+  return (
+    <Card tint={colors.warning}>
+      <Text style={styles.message}>
+        {completeness === 'empty'
+          ? 'Yesterday is empty, so it doesn’t count towards your targets, unless you fasted.'
+          : `Yesterday has only ${formatTotalKcal(entries)}, so it doesn’t count towards your targets.`}
+      </Text>
+      <View style={styles.actions}>
+        <Button
+          isCompact
+          variant="secondary"
+          title="That was everything I ate"
+          style={styles.action}
+          onPress={() => markDay('complete')}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          title="Leave it out"
+          style={styles.action}
+          onPress={() => markDay('partial')}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { ...textStyles.secondary, color: colors.text },
+  actions: { ...layoutStyles.row, flexWrap: 'wrap' },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,15 @@
+import { formatAmount, formatNumber, sumNutrients } from '@plateline/domain';
+import { compact } from 'es-toolkit';
+
+export function formatEntryCount(count) {
+  return count === 1 ? '1 entry' : `${count} entries`;
+}
+
+export function formatTotalKcal(entries) {
+  return `${formatNumber(sumNutrients(entries).kcal)} kcal`;
+}
+
+/** The accessible name of an entry, such as "Oats, 40 g, 152 kcal". */
+export function formatEntryLabel(entry) {
+  return compact([entry.name, formatAmount(entry), formatTotalKcal([entry])]).join(', ');
+}
