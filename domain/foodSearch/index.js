@@ -1,1 +1,5 @@
 export * from './amountInput.js';
+export * from './automaticMatch.js';
+export * from './foodQuery.js';
+export { resolveQuantity } from './quantities.js';
+export * from './savedFoodSearch.js';
