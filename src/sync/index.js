@@ -1,1 +1,2 @@
+export { isBackfilling } from './pull.js';
 export { startSync } from './startSync.js';

@@ -7,6 +7,10 @@ export const PAGE_SIZE = 250;
 // Server timestamps do not follow commit order, so each pull reads this far behind its cursor.
 const OVERLAP_MS = 60_000;
 
+export function isBackfilling(cursors) {
+  return Object.values(cursors).some(({ backfillPosition }) => backfillPosition !== null);
+}
+
 function getCursor(journal, collection) {
   return journal.store.getState().cursors[collection];
 }

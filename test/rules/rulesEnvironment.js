@@ -1,0 +1,62 @@
+import { readFileSync } from 'node:fs';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
+import { EMULATOR_HOST, PORTS } from '../../dev/emulatorSettings.js';
+import {
+  buildDayStatus,
+  buildEntry,
+  buildFood,
+  buildProfile,
+  buildTargets,
+  buildWeighIn,
+} from '../support/builders.js';
+import { buildExercise, buildProgram, buildSession, buildSetLog } from '../support/trainingBuilders.js';
+
+/** One valid record of each collection that the owner writes. */
+export const OWNER_RECORDS = {
+  profile: buildProfile({ id: 'owner' }),
+  foods: buildFood(),
+  foodEntries: buildEntry(),
+  weighIns: buildWeighIn(),
+  dayStatuses: buildDayStatus(),
+  targets: buildTargets(),
+  programs: buildProgram(),
+  exercises: buildExercise(),
+  sessions: buildSession(),
+  setLogs: buildSetLog(),
+};
+
+/** Firestore instances named `owner`, `otherUser` and `signedOut`. */
+export const clients = {};
+let environment;
+
+beforeAll(async () => {
+  setLogLevel('silent');
+  const firestore = { host: EMULATOR_HOST, port: PORTS.firestore, rules: readFileSync('firestore.rules', 'utf8') };
+  environment = await initializeTestEnvironment({ projectId: 'demo-plateline-rules', firestore });
+  clients.owner = environment.authenticatedContext('owner').firestore();
+  clients.otherUser = environment.authenticatedContext('other').firestore();
+  clients.signedOut = environment.unauthenticatedContext().firestore();
+});
+beforeEach(() => environment.clearFirestore());
+afterAll(() => environment.cleanup());
+
+export function getRecordPath(collection, { id }) {
+  return collection === 'profile' ? 'users/owner' : `users/owner/${collection}/${id}`;
+}
+
+export function writeDocument(client, path, data) {
+  return setDoc(doc(client, path), { syncedAt: serverTimestamp(), ...data });
+}
+
+export function seedDocument(path, data) {
+  return environment.withSecurityRulesDisabled((context) => writeDocument(context.firestore(), path, data));
+}
+
+/** Resolves to 'allowed' or to the error code. */
+export function getOutcome(request) {
+  return request.then(
+    () => 'allowed',
+    ({ code }) => code,
+  );
+}
