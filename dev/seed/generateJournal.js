@@ -1,6 +1,7 @@
 import { listDates, shiftDate, toLocalDate, toLocalInstant } from '@plateline/domain';
 import seedrandom from 'seedrandom';
 import { generateDayEntries, generateSavedFoods } from './foodHistory.js';
+import { generatePastReviews } from './pastReviews.js';
 import { createSeedRecord } from './seedRecord.js';
 import { generateTrainingHistory } from './trainingHistory.js';
 
@@ -53,5 +54,5 @@ export function generateJournal({ userId, now, dayCount, savedFoodCount = 0, pro
     dayStatuses: [],
     ...generateTrainingHistory({ dates, random, units: onboarded.profile[0].units }),
   };
-  return records;
+  return { ...records, ...generatePastReviews({ records, now }) };
 }

@@ -1,3 +1,5 @@
+import { seedDemoJournal } from '../../seed/demoJournal.js';
+
 export const scenes = [
   {
     name: 'account-sign-in',
@@ -8,7 +10,40 @@ export const scenes = [
       await waitForText('don’t match');
       await capture('sign-in-error');
       await tapControl('Create an account');
-      await capture('create-account');
+      await capture('sign-in-create-account');
+    },
+  },
+  {
+    name: 'account-onboarding',
+    async play({ capture, signIn, tapControl, typeText, login }) {
+      await signIn(login);
+      await tapControl('lb', 'radio');
+      await tapControl('Continue');
+      await capture('onboarding-body-errors');
+      await tapControl('Female', 'radio');
+      await typeText('Height', '5');
+      await typeText('Inches', '7');
+      await typeText('Current weight', '162.4');
+      for (const step of ['body', 'goal', 'targets']) {
+        await capture(`onboarding-${step}`);
+        await tapControl('Continue');
+      }
+      await capture('onboarding-health');
+    },
+  },
+  {
+    name: 'account-recovery',
+    seed: seedDemoJournal,
+    async play({ capture, openTab, tapControl, tapDevControl, waitForText, page, userId }) {
+      await openTab('Today');
+      await page.evaluate((key) => localStorage.setItem(key, '{'), `plateline/v1/${userId}/records/profile/all`);
+      await page.reload();
+      await waitForText('couldn’t be read');
+      await capture('recovery');
+      await tapDevControl('Offline');
+      await tapControl('Download again');
+      await waitForText('Can’t reach your account');
+      await capture('first-sync-offline');
     },
   },
 ];

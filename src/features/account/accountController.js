@@ -3,6 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { createUserStorage, openJournal, removeSyncedRecords } from '@/storage';
 import { startSync } from '@/sync';
 
+const DELETION_TIMEOUT_MS = 300_000;
+
 /**
  * Opens and closes the signed-in user's journal and its sync. Transitions run one at a time, so two journals never
  * write the same keys. `status` is 'loading', 'signedOut', 'ready' (with `account`) or 'failed' (with `error`).
@@ -15,6 +17,7 @@ export function createAccountController({
   createRemoteJournal,
   deviceStatus,
   notifications,
+  callFunction,
 }) {
   const store = createStore(() => ({ status: 'loading' }));
   let user = null;
@@ -32,7 +35,7 @@ export function createAccountController({
     const sync = startSync({ journal, remote: createRemoteJournal(user.id), deviceStatus });
     return {
       status: 'ready',
-      account: { id: createId(), user, journal, sync, signOut: auth.signOut, restoreFromServer },
+      account: { id: createId(), user, journal, sync, signOut: auth.signOut, restoreFromServer, deleteAccount },
     };
   }
 
@@ -48,6 +51,18 @@ export function createAccountController({
 
   function restoreFromServer() {
     return runTransition(() => removeSyncedRecords(createUserStorage(storage, user.id), createId));
+  }
+
+  /** Rejects, leaving the local copy as it is, when the server does not confirm the deletion. */
+  async function deleteAccount() {
+    const userStorage = createUserStorage(storage, user.id);
+    await callFunction('deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
+    await runTransition(async () => {
+      user = null;
+      await Promise.all((await userStorage.listKeys()).map(userStorage.removeKey));
+      await notifications.cancelAll();
+      await auth.signOut();
+    });
   }
 
   function switchUser(nextUser) {

@@ -5,3 +5,6 @@ export function PaywallTabScreen() {
 }
 export const subscriptionScreens = {};
 export function usePurchaseSync() {}
+export function SubscriptionRow() {
+  return null;
+}

@@ -1,9 +1,10 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, useEffect } from 'react';
-import { BackHandler, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '../hooks';
 import { colors, layoutStyles, radius, sizes, spacing, textStyles } from '../theme';
 import { IconButton } from './IconButton';
 
@@ -42,13 +43,7 @@ export function Sheet({ title, subtitle, accessory, footer, onClose, children })
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <Portal>

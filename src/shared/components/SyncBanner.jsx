@@ -2,6 +2,7 @@ import { formatCalendarDate } from '@plateline/domain';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useStore } from 'zustand';
+import { isBackfilling } from '@/sync';
 import { useDeviceStatus } from '../hooks';
 import { useAccount } from '../state';
 import { Banner } from './Banner';
@@ -45,7 +46,7 @@ export function SyncBanner() {
       <Banner icon={CloudOff} message={`${isOnline ? 'Can’t reach your account.' : 'You’re offline.'} ${detail}`} />
     );
   }
-  if (Object.values(cursors).some(({ backfillPosition }) => backfillPosition)) {
+  if (isBackfilling(cursors)) {
     const oldestDate = cursors.foodEntries?.backfillPosition?.[0];
     const progress = oldestDate ? `: back to ${formatCalendarDate(oldestDate, 'MMMM yyyy')} so far` : '';
     return <Banner icon={CloudDownload} message={`Loading your history${progress}…`} />;

@@ -1,3 +1,4 @@
+export * from './useBackButton';
 export * from './useClockValue';
 export * from './useCoachAccess';
 export * from './useDeviceStatus';

@@ -1,0 +1,97 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { TODAY } from '../../../../test/support/builders';
+import { renderApp } from '../../../../test/support/renderApp';
+import { tapControl, typeText } from '../../../../test/support/userActions';
+
+async function submitBody({ weight = '80' } = {}) {
+  await tapControl('Male', 'radio');
+  await typeText('Height', '180');
+  await typeText('Current weight', weight);
+  await tapControl('Continue');
+}
+
+async function finishOnboarding({ server }) {
+  await tapControl('Continue');
+  await tapControl('Not now');
+  await waitFor(async () => expect(await server.listRecords('profile')).toHaveLength(1));
+}
+
+test('stores the weight as the first weigh-in', async () => {
+  const app = await renderApp({ profile: null });
+
+  await submitBody({ weight: '82,4' });
+  await tapControl('Continue');
+  await finishOnboarding(app);
+
+  expect(await app.server.listRecords('weighIns')).toMatchObject([{ date: TODAY, kg: 82.4 }]);
+});
+
+test('stores the edited guess as provisional targets', async () => {
+  const app = await renderApp({ profile: null });
+  await submitBody();
+  await tapControl('Continue');
+
+  await typeText('Daily calories', '2,150');
+  await finishOnboarding(app);
+
+  expect(await app.server.listRecords('targets')).toMatchObject([
+    { id: TODAY, kcal: 2150, proteinG: 128, mode: 'provisional' },
+  ]);
+});
+
+test('stores answers in feet, inches and lb as metric values', async () => {
+  const app = await renderApp({ profile: null });
+
+  await tapControl('lb', 'radio');
+  await tapControl('Female', 'radio');
+  await typeText('Height', '5');
+  await typeText('Inches', '6');
+  await typeText('Current weight', '160');
+  await tapControl('Continue');
+  await typeText('Weekly rate', '1');
+  await tapControl('Continue');
+  await finishOnboarding(app);
+
+  expect(await app.server.listRecords('profile')).toMatchObject([
+    { units: 'lb', sex: 'f', heightCm: expect.closeTo(167.64), rateKgPerWeek: 0.45359237 },
+  ]);
+});
+
+test('does not offer to lose weight below a BMI of 18.5', async () => {
+  await renderApp({ profile: null });
+
+  await submitBody({ weight: '59' });
+
+  expect(await screen.findByRole('radio', { name: 'Maintain' })).toBeChecked();
+  expect(screen.queryByRole('radio', { name: 'Lose' })).toBeNull();
+});
+
+test('going back keeps the typed answers', async () => {
+  await renderApp({ profile: null });
+  await submitBody({ weight: '82,4' });
+
+  await tapControl('Back');
+
+  expect(await screen.findByLabelText('Current weight')).toHaveDisplayValue('82,4');
+});
+
+test('connecting asks the health store for permission', async () => {
+  const { services } = await renderApp({ profile: null });
+  jest.spyOn(services.healthStore, 'requestPermission');
+  await submitBody();
+  await tapControl('Continue');
+  await tapControl('Continue');
+
+  await tapControl('Connect');
+
+  expect(services.healthStore.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('does not open while the server has not confirmed that there is no profile', async () => {
+  const app = await renderApp({ isSignedIn: false });
+  await app.setOnline(false);
+
+  await app.auth.signIn();
+
+  expect(await screen.findByRole('heading', { name: 'Can’t reach your account' })).toBeOnTheScreen();
+});

@@ -1,0 +1,61 @@
+import { findTargetsForDate, formatGoalInput, formatNumber } from '@plateline/domain';
+import { useNavigation } from '@react-navigation/native';
+import { capitalize } from 'es-toolkit';
+import Flag from 'lucide-react-native/icons/flag';
+import Target from 'lucide-react-native/icons/target';
+import { useState } from 'react';
+import { ListRow, Section } from '@/shared/components';
+import { useProfile, useRecords, useToday } from '@/shared/hooks';
+import { ProvisionalTargetsSheet } from './ProvisionalTargetsSheet';
+
+function GoalRow() {
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const { goal, rate, protein } = formatGoalInput(profile);
+  const title = goal === 'maintain' ? 'Maintain weight' : `${capitalize(goal)} ${rate} ${profile.units} a week`;
+
+  return (
+    <ListRow
+      icon={Flag}
+      title={title}
+      subtitle={`${protein} g of protein per ${profile.units}`}
+      label={`Goal: ${title}`}
+      onPress={() => navigation.navigate('Goal')}
+    />
+  );
+}
+
+function TargetsRow() {
+  const { records: targetsHistory } = useRecords('targets');
+  const targets = findTargetsForDate(targetsHistory, useToday());
+  const [isEditing, setIsEditing] = useState(false);
+  if (!targets) return null;
+
+  const title = `${formatNumber(targets.kcal)} kcal, ${formatNumber(targets.proteinG)} g protein`;
+  // Adaptive targets that start tomorrow already rule out an edit today.
+  if (targetsHistory.some(({ mode }) => mode === 'adaptive')) {
+    return <ListRow icon={Target} title={title} subtitle="Adaptive: updated from your data every Sunday" />;
+  }
+
+  return (
+    <>
+      <ListRow
+        icon={Target}
+        title={title}
+        subtitle="Provisional until there is enough data"
+        label={`Targets: ${title}`}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <ProvisionalTargetsSheet targetsHistory={targetsHistory} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
+
+export function PlanSection() {
+  return (
+    <Section title="Goal and targets">
+      <GoalRow />
+      <TargetsRow />
+    </Section>
+  );
+}

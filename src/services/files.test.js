@@ -1,0 +1,36 @@
+import { shareAsync } from 'expo-sharing';
+import { files } from './files';
+
+const mockTextsByUri = new Map();
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: { uri: 'file:///cache/' } },
+  File: class {
+    constructor(directory, name) {
+      this.uri = directory.uri + name;
+    }
+    create({ overwrite = false } = {}) {
+      if (mockTextsByUri.has(this.uri) && !overwrite) throw new Error('File already exists');
+      mockTextsByUri.set(this.uri, '');
+    }
+    write(text) {
+      mockTextsByUri.set(this.uri, text);
+    }
+  },
+}));
+
+const csvFile = { name: 'food.csv', mimeType: 'text/csv', text: 'first' };
+
+test('shares the cached file with its media type', async () => {
+  await files.shareTextFile(csvFile);
+
+  expect(shareAsync).toHaveBeenLastCalledWith('file:///cache/food.csv', { mimeType: 'text/csv' });
+});
+
+test('replaces an earlier export of the same name', async () => {
+  await files.shareTextFile(csvFile);
+  await files.shareTextFile({ ...csvFile, text: 'second' });
+
+  expect(mockTextsByUri.get('file:///cache/food.csv')).toBe('second');
+});
