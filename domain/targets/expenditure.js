@@ -24,10 +24,11 @@ function listRequirements({ today, historyDayCount, fullyLoggedDayCount, weightC
   ];
 }
 
-function measureTrendChange(trendPoints, historyStartDate) {
+/** The change from the last point on or before `fromDate` (else the first point) to the latest point. */
+export function measureTrendChange(trendPoints, fromDate) {
   if (trendPoints.length === 0) return { startPoint: null, endPoint: null, trendChangeKg: null, elapsedDayCount: null };
 
-  const startPoint = trendPoints.findLast(({ date }) => date <= historyStartDate) ?? trendPoints[0];
+  const startPoint = trendPoints.findLast(({ date }) => date <= fromDate) ?? trendPoints[0];
   const endPoint = trendPoints.at(-1);
   return {
     startPoint,
