@@ -31,20 +31,31 @@ async function addPortions(fdcClient, hits, signal) {
   }
 }
 
+async function fetchGenericHits(fdcClient, { query, keywords }, signal) {
+  const { hits, totalHits } = await fdcClient.searchFoods({ ...GENERIC_CRITERIA, query }, signal);
+  if (keywords.length > 1 || totalHits <= GENERIC_CRITERIA.pageSize) return hits;
+
+  // Short descriptions fill the page for a word such as "chicken", and its unspecified records have long ones.
+  const unspecified = await fdcClient.searchFoods({ ...GENERIC_CRITERIA, query: `${query} ns nfs` }, signal);
+  return unionBy(hits, unspecified.hits, ({ food }) => food.id);
+}
+
 export async function lookUpText(fdcClient, text) {
   const signal = AbortSignal.timeout(LOOKUP_TIMEOUT_MS);
   const query = buildFdcQuery(text);
-  const pages = await Promise.all(
-    [GENERIC_CRITERIA, BRANDED_CRITERIA].map((criteria) => fdcClient.searchFoods({ ...criteria, query }, signal)),
-  );
-  return addPortions(fdcClient, rankHits(pages.flat(), listKeywords(text)), signal);
+  const keywords = listKeywords(text);
+  const [genericHits, { hits: brandedHits }] = await Promise.all([
+    fetchGenericHits(fdcClient, { query, keywords }, signal),
+    fdcClient.searchFoods({ ...BRANDED_CRITERIA, query }, signal),
+  ]);
+  return addPortions(fdcClient, rankHits([...genericHits, ...brandedHits], keywords), signal);
 }
 
 /** `barcode` is a GTIN-14. A product's updates repeat its barcode under new ids, and the latest one wins. */
 export async function lookUpBarcode(fdcClient, barcode) {
   const variants = listBarcodeVariants(barcode);
   const criteria = { ...BRANDED_CRITERIA, query: variants.join(' OR ') };
-  const hits = await fdcClient.searchFoods(criteria, AbortSignal.timeout(LOOKUP_TIMEOUT_MS));
+  const { hits } = await fdcClient.searchFoods(criteria, AbortSignal.timeout(LOOKUP_TIMEOUT_MS));
 
   const [latestHit] = orderBy(
     hits.filter(({ record }) => variants.includes(record.gtinUpc)),

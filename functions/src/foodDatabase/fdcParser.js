@@ -57,6 +57,8 @@ const recordListSchema = z
   .refine((records) => records.length === 0 || records.some(Boolean), 'No record has the expected fields')
   .transform(compact);
 
+const searchResponseSchema = z.object({ foods: recordListSchema, totalHits: optionalNumber });
+
 /** A missing nutrient is null. A carbohydrate computed by difference can be slightly negative, and becomes 0. */
 function parsePer100g({ foodNutrients }) {
   const amounts = new Map(foodNutrients.map((row) => [row.nutrientId ?? row.nutrient?.id, row.value ?? row.amount]));
@@ -97,10 +99,11 @@ function parseFood(record) {
   return { id: `fdc-${record.fdcId}`, source: 'fdc', sourceId: String(record.fdcId), per100g, ...fields };
 }
 
-/** The usable hits of a search, each as `{ food, record }`. Like the other parsers, it throws for a malformed body. */
+/** `hits` lists the usable records as `{ food, record }`. Like the other parsers, this throws for a malformed body. */
 export function parseSearchResponse(body) {
-  const { foods: records } = z.object({ foods: recordListSchema }).parse(body);
-  return records.map((record) => ({ food: parseFood(record), record })).filter(({ food }) => food !== null);
+  const { foods: records, totalHits } = searchResponseSchema.parse(body);
+  const hits = records.map((record) => ({ food: parseFood(record), record })).filter(({ food }) => food !== null);
+  return { hits, totalHits };
 }
 
 export function parseFoodResponse(body) {

@@ -6,7 +6,7 @@ import { lookUpBarcode, lookUpFdcId, lookUpText } from './fdcLookups.js';
 import { createFoodCache } from './foodCache.js';
 import { buildFdcQuery } from './keywords.js';
 
-// Only cache misses count. A miss makes at most 3 of the 1,000 requests an hour that all users share.
+// Only cache misses count. A miss makes 1 to 4 of the 1,000 requests an hour that all users share.
 const USER_RATE_LIMIT = { limit: 120, windowSeconds: 3600 };
 
 async function runCachedLookup(context, key, runLookup) {

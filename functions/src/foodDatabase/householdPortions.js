@@ -1,11 +1,12 @@
 import { LIMITS, MAX_NAME_LENGTH, MAX_PORTION_COUNT } from '@plateline/domain';
-import { compact, sortBy, uniqBy } from 'es-toolkit';
+import { compact, inRange, sortBy, uniqBy } from 'es-toolkit';
 import { formatQuantity } from './formatQuantity.js';
 
 // Survey foods give the weight that people typically eat under this label.
 const TYPICAL_AMOUNT_LABEL = 'Quantity not specified';
-const NON_HOUSEHOLD_PATTERN = /^\D|\byields?\b(?! after)|(cubic|surface|linear) inch/;
-const MAX_ORDINARY_KCAL = 600;
+const NON_HOUSEHOLD_PATTERN = /^\D|\byields?\b(?! after)|raw \(yield|(cubic|surface|linear) inch/;
+// Neither a single leaf nor a cup of oil is an ordinary portion.
+const ORDINARY_KCAL = { min: 2, max: 600 };
 
 function getDetailLabel({ portionDescription, amount, measureUnit, modifier }) {
   // A Survey portion has its whole label in portionDescription, and a numeric code in modifier.
@@ -23,7 +24,7 @@ function listRawPortions({ foodMeasures, foodPortions }) {
 
 function formatLabel(rawLabel) {
   return rawLabel
-    .replace(/ ?\((NFS|[^)]*("|NLEA|approx)[^)]*|[^)]{25,})\)|,? (NFS|NS as to .*|any size)/g, '')
+    .replace(/ ?\((NFS|[^)]*("|NLEA|approx|yield)[^)]*|[^)]{25,})\)|,? (NFS|NS as to .*|any size)/g, '')
     .replace(/NLEA serving|serving NLEA|RACC/, 'serving')
     .replace(/(small|medium|large) or (thin\/very thin|thin|regular|thick)/, '$1')
     .replace(/^1 ([\d.]+ (?:fl )?oz|100 calorie) (.+)/, '1 $2 ($1)')
@@ -36,10 +37,10 @@ function formatLabel(rawLabel) {
 function listPreferences({ description, kcalPer100g, typicalGrams }) {
   // Large is the standard size of an egg.
   const ordinarySizePattern = /^eggs?\b/i.test(description) ? /^1 large/ : /^1 (medium|regular)/;
-  const hasOrdinaryLabel = ({ label }) => /\b(NFS|medium|regular)\b/.test(label);
+  const hasOrdinaryLabel = ({ label }) => /^(?!1 cup).*\b(NFS|medium|regular)\b/.test(label);
   if (typicalGrams === undefined) {
     return [
-      ({ grams }) => (grams * kcalPer100g) / 100 <= MAX_ORDINARY_KCAL,
+      ({ grams }) => inRange((grams * kcalPer100g) / 100, ORDINARY_KCAL.min, ORDINARY_KCAL.max),
       ({ label }) => ordinarySizePattern.test(label),
       hasOrdinaryLabel,
     ];

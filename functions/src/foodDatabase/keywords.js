@@ -1,18 +1,38 @@
 import { pluralizeWord, splitWords, tokenizeFoodText } from '@plateline/domain';
-import { compact, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 
 const STOP_WORDS = new Set(['a', 'an', 'and', 'as', 'for', 'from', 'in', 'of', 'on', 'or', 'the', 'to', 'with']);
 
-// People write "toast" and "roast chicken" where USDA writes "toasted" and "roasted".
-const PARTICIPLES = new Map(
-  ['grill', 'ice', 'mash', 'roast', 'scramble', 'toast'].map((verb) => [verb, verb.replace(/e?$/, 'ed')]),
-);
-const VERBS = new Map([...PARTICIPLES].map(([verb, participle]) => [participle, verb]));
+// The words of a group are interchangeable in queries and descriptions. The first one is the keyword.
+const SYNONYM_GROUPS = [
+  ['barbecue', 'bbq'],
+  ['beer', 'lager'],
+  ['chickpea', 'garbanzo'],
+  ['cola', 'coke'],
+  ['grilled', 'grill'],
+  ['hamburger', 'burger'],
+  ['ice', 'iced'],
+  ['ketchup', 'catsup'],
+  ['macaroni', 'mac'],
+  ['mashed', 'mash'],
+  ['mayonnaise', 'mayo'],
+  ['peel', 'zest'],
+  ['raw', 'uncooked'],
+  ['roasted', 'roast'],
+  ['scrambled', 'scramble'],
+  ['toasted', 'toast'],
+  ['vegetable', 'veggie', 'veg'],
+];
+const SYNONYMS_BY_WORD = new Map(SYNONYM_GROUPS.flatMap((group) => group.map((word) => [word, group])));
+
+function listSynonyms(word) {
+  return SYNONYMS_BY_WORD.get(word) ?? [word];
+}
 
 /** The tokens by which a query and a description are compared. */
 export function listKeywords(text) {
   const tokens = tokenizeFoodText(text).filter((token) => !STOP_WORDS.has(token));
-  return uniq(tokens.map((token) => VERBS.get(token) ?? token));
+  return uniq(tokens.map((token) => listSynonyms(token)[0]));
 }
 
 /**
@@ -20,7 +40,7 @@ export function listKeywords(text) {
  * Lower-case words contain no Lucene operator. Returns '' for text without a keyword.
  */
 export function buildFdcQuery(text) {
-  const forms = listKeywords(text).flatMap((keyword) => [keyword, pluralizeWord(keyword), PARTICIPLES.get(keyword)]);
-  const typedWords = splitWords(text).filter((word) => !STOP_WORDS.has(word));
-  return uniq([...compact(forms), ...typedWords]).join(' ');
+  const synonyms = listKeywords(text).flatMap(listSynonyms);
+  const forms = synonyms.flatMap((word) => [word, pluralizeWord(word)]);
+  return uniq([...forms, ...splitWords(text).filter((word) => !STOP_WORDS.has(word))]).join(' ');
 }

@@ -1,31 +1,71 @@
-import { sortBy, sumBy, uniqBy } from 'es-toolkit';
+import { intersection, isSubset, memoize, partition, sortBy, uniqBy } from 'es-toolkit';
 import { DATA_TYPES } from './dataTypes.js';
 import { removeBoilerplate } from './foodNames.js';
 import { listKeywords } from './keywords.js';
-import { GROUP_WORDS, PLAIN_WORDS, UNUSUAL_WORDS } from './rankingWords.js';
+import { calculatePenalty } from './penalties.js';
+import { OPTIONAL_WORDS } from './rankingWords.js';
 
-function calculatePenalty({ description, dataType }, keywords) {
-  const segments = removeBoilerplate(description).split(',').map(listKeywords);
-  const wordPenalty = sumBy([...segments.entries()], ([index, tokens]) => {
-    const extraTokens = tokens.filter((token) => !keywords.includes(token));
-    if (index === 0 && tokens.every((token) => GROUP_WORDS.has(token))) return 0.3 * extraTokens.length;
-    return sumBy(extraTokens, (token) => {
-      if (PLAIN_WORDS.has(token)) return 0.1;
-      return index === 0 || UNUSUAL_WORDS.has(token) ? 3 : 1;
-    });
-  });
-  return wordPenalty + (dataType === DATA_TYPES.survey ? 0 : 0.25);
+// The portions of all generic results must fit one batch request of 20 ids.
+const MAX_GENERIC_COUNT = 15;
+const MAX_BRANDED_COUNT = 10;
+const MIN_PARTIAL_COVERAGE = 0.5;
+
+const NEGATION_WORDS = ['no', 'not', 'without'];
+const NEGATED_PHRASE_PATTERN = /\bno added [^,]*|\b(no|not|without) [^,]*/gi;
+const SEGMENT_SEPARATOR_PATTERN = /[,(]| (?:for|from|in) /;
+
+/** Adds the words of a hit, and `coverage`: the share of `requiredKeywords` that it has. */
+function createCandidate({ food, record }, requiredKeywords) {
+  const isBranded = record.dataType === DATA_TYPES.branded;
+  const name = isBranded ? food.name : removeBoilerplate(record.description);
+  // "Chicken, canned, no broth" is no match for "chicken broth".
+  const hasNegatedKeyword = intersection(requiredKeywords, NEGATION_WORDS).length > 0;
+  const text = hasNegatedKeyword ? name : name.replace(NEGATED_PHRASE_PATTERN, '$1');
+
+  const segments = text.split(SEGMENT_SEPARATOR_PATTERN).map(listKeywords);
+  const brandWords = listKeywords(food.brand ?? '');
+  const words = [...segments.flat(), ...brandWords];
+  const aliasWords = listKeywords([record.commonNames, record.additionalDescriptions, record.brandOwner].join());
+  const coverage = intersection(requiredKeywords, [...words, ...aliasWords]).length / requiredKeywords.length;
+  const isBrandNamed = brandWords.length > 0 && isSubset(requiredKeywords, brandWords);
+  return { food, record, isBranded, isBrandNamed, segments, words, aliasWords, coverage };
 }
 
-/** The hits that contain every keyword: generic foods before Branded ones, and the plainest first. */
+function getTier({ isBranded, isBrandNamed, coverage }) {
+  if (!isBranded && coverage === 1) return 0;
+  return isBrandNamed ? 1 : 2;
+}
+
+/** Equal for foods that a user could not tell apart, such as "Banana, raw" and "Bananas, raw". */
+function getDisplayKey({ food }) {
+  return `${listKeywords(food.name).sort()}/${food.brand}`;
+}
+
+/**
+ * The hits to show for `keywords`, best first. A hit needs every required keyword, except that generic hits with half
+ * of them are kept when no generic hit has all.
+ */
 export function rankHits(hits, keywords) {
-  const matches = hits.filter(({ food, record }) => {
-    const tokens = listKeywords(`${record.description}, ${food.brand ?? ''}`);
-    return keywords.every((keyword) => tokens.includes(keyword));
-  });
-  const sortedHits = sortBy(matches, [
-    ({ record }) => record.dataType === DATA_TYPES.branded,
-    ({ record }) => calculatePenalty(record, keywords),
+  const specificKeywords = keywords.filter((keyword) => !OPTIONAL_WORDS.has(keyword));
+  const requiredKeywords = specificKeywords.length > 0 ? specificKeywords : keywords;
+  const candidates = hits.map((hit) => createCandidate(hit, requiredKeywords));
+  const fullMatches = candidates.filter(({ coverage }) => coverage === 1);
+  const [brandedMatches, genericFullMatches] = partition(fullMatches, ({ isBranded }) => isBranded);
+  const genericMatches =
+    genericFullMatches.length > 0
+      ? genericFullMatches
+      : candidates.filter(({ isBranded, coverage }) => !isBranded && coverage >= MIN_PARTIAL_COVERAGE);
+
+  // The share of the generic matches that have `word`, not counting the match that is being scored.
+  const getWordShare = memoize(
+    (word) => (genericMatches.filter(({ words }) => words.includes(word)).length - 1) / genericMatches.length,
+  );
+  const getPenalty = memoize((candidate) => calculatePenalty(candidate, { keywords, requiredKeywords, getWordShare }));
+  const sortMatches = (matches) => sortBy(matches, [getTier, getPenalty, ({ food }) => food.name.length]);
+  const selectBest = (matches, count) => uniqBy(sortMatches(matches), getDisplayKey).slice(0, count);
+
+  return sortMatches([
+    ...selectBest(genericMatches, MAX_GENERIC_COUNT),
+    ...selectBest(brandedMatches, MAX_BRANDED_COUNT),
   ]);
-  return uniqBy(sortedHits, ({ food }) => `${food.name}/${food.brand}`).slice(0, 20);
 }
