@@ -1,5 +1,5 @@
 import { listBarcodeVariants } from '@plateline/domain';
-import { orderBy } from 'es-toolkit';
+import { orderBy, unionBy } from 'es-toolkit';
 import { DATA_TYPES } from './dataTypes.js';
 import { FdcError } from './fdcClient.js';
 import { buildFdcQuery, listKeywords } from './keywords.js';
