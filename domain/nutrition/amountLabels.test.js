@@ -1,0 +1,18 @@
+import { formatAmount } from './amountLabels.js';
+
+test.each([
+  ['40 g', 40, null],
+  ['170.1 g', 170.097, null],
+  ['1,200 g', 1200, null],
+  ['1 large · 50 g', 50, { label: '1 large', grams: 50 }],
+  ['2 large · 100 g', 100, { label: '1 large', grams: 50 }],
+  ['0.5 cup · 79 g', 79, { label: '1 cup', grams: 158 }],
+  ['2 × 1/2 cup · 158 g', 158, { label: '1/2 cup', grams: 79 }],
+  ['2 × 1 1/2 cups · 90 g', 90, { label: '1 1/2 cups', grams: 45 }],
+])('formats an amount as "%s"', (expected, grams, portion) => {
+  expect(formatAmount({ grams, portion })).toBe(expected);
+});
+
+test('returns null for a quick add', () => {
+  expect(formatAmount({ grams: null, portion: null })).toBeNull();
+});

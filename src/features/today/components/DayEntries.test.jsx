@@ -1,0 +1,162 @@
+import { act, fireEvent, screen, waitFor, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { buildEntry, buildQuickAdd, YESTERDAY } from '../../../../test/support/builders';
+import { renderApp } from '../../../../test/support/renderApp';
+import { findEntryRow, listEntryLabels, listTimeHeadings } from '../../../../test/support/todayScreen';
+import { tapControl, typeText } from '../../../../test/support/userActions';
+
+const OATS_ROW = 'Oats, 100 g, 379 kcal';
+
+function renderEntries(foodEntries) {
+  return renderApp({ records: { foodEntries } });
+}
+
+async function chooseMenuItem(rowName, itemName) {
+  await tapControl(rowName);
+  await tapControl(itemName);
+}
+
+test('marks the entries that the coach or an agent logged', async () => {
+  await renderEntries([buildEntry({ origin: 'coach' }), buildQuickAdd({ origin: 'agent' })]);
+
+  await waitFor(() => expect(listEntryLabels()).toEqual([`${OATS_ROW}, By coach`, 'Quick add, 500 kcal, By agent']));
+});
+
+describe('deleting', () => {
+  test('removes the entry from the total, and Undo restores it', async () => {
+    await renderEntries([300, 500, 700].map((kcal) => buildQuickAdd({ kcal })));
+
+    await chooseMenuItem('Quick add, 500 kcal', 'Delete');
+    expect(await screen.findByLabelText('1,000 of 2,200 kcal eaten')).toBeOnTheScreen();
+
+    await tapControl('Undo');
+    expect(await screen.findByLabelText('1,500 of 2,200 kcal eaten')).toBeOnTheScreen();
+  });
+
+  test('follows a swipe on the row', async () => {
+    await renderEntries([buildEntry()]);
+    const row = await findEntryRow(OATS_ROW);
+
+    await act(async () => fireEvent(row, 'swipeableOpen'));
+
+    expect(await screen.findByText('Deleted Oats')).toBeOnTheScreen();
+    expect(listEntryLabels()).toEqual([]);
+  });
+
+  test('is final once Undo expires', async () => {
+    const { server } = await renderEntries([buildEntry()]);
+    await chooseMenuItem(OATS_ROW, 'Delete');
+    await screen.findByText('Undo');
+
+    await waitForElementToBeRemoved(() => screen.queryByText('Undo'));
+
+    expect(await server.listRecords('foodEntries')).toEqual([]);
+  });
+});
+
+describe('duplicating', () => {
+  test('adds the same entry under the same heading', async () => {
+    await renderEntries([buildEntry({ time: '07:15' })]);
+
+    await chooseMenuItem(OATS_ROW, 'Duplicate');
+
+    await waitFor(() => expect(listEntryLabels()).toEqual([OATS_ROW, OATS_ROW]));
+    expect(listTimeHeadings()).toEqual(['07:15']);
+  });
+});
+
+describe('changing the time or date', () => {
+  async function openTimeSheet() {
+    await renderEntries([buildEntry({ time: '08:00' })]);
+    await chooseMenuItem(OATS_ROW, 'Change time or date');
+  }
+
+  test('moves the entry to the typed time, and Undo moves it back', async () => {
+    await openTimeSheet();
+
+    await typeText('Time', '730');
+    await tapControl('Save');
+    await waitFor(() => expect(listTimeHeadings()).toEqual(['07:30']));
+
+    await tapControl('Undo');
+    await waitFor(() => expect(listTimeHeadings()).toEqual(['08:00']));
+  });
+
+  test('refuses an invalid time and keeps it in the field', async () => {
+    await openTimeSheet();
+
+    await typeText('Time', '25:00');
+    await tapControl('Save');
+
+    expect(await screen.findByText(/^Time must be from 00:00 to 23:59/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Time')).toHaveDisplayValue('25:00');
+  });
+
+  test('moves the entry to the chosen date only', async () => {
+    await openTimeSheet();
+
+    await tapControl('Date: Today');
+    await tapControl(/Monday 11 January 2027/);
+    await tapControl('Save');
+
+    expect(await screen.findByText('Nothing logged')).toBeOnTheScreen();
+    await tapControl('Previous day');
+    expect(await findEntryRow(OATS_ROW)).toBeOnTheScreen();
+  });
+});
+
+describe('copying', () => {
+  async function showYesterday() {
+    await renderEntries([
+      buildEntry({ date: YESTERDAY, time: '08:00' }),
+      buildQuickAdd({ date: YESTERDAY, time: '12:00' }),
+    ]);
+    await tapControl('Previous day');
+  }
+
+  test('a day forward adds only the selected entries and shows today', async () => {
+    await showYesterday();
+
+    await tapControl('Copy day forward');
+    await tapControl('Quick add, 500 kcal', 'checkbox');
+    await tapControl('Copy 1 entry');
+
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+    expect(listEntryLabels()).toEqual([OATS_ROW]);
+  });
+
+  test('is disabled while no entry is selected', async () => {
+    await showYesterday();
+
+    await tapControl('Copy day forward');
+    await tapControl('Select none');
+
+    expect(await screen.findByRole('button', { name: 'Copy 0 entries' })).toBeDisabled();
+  });
+
+  test('is undone as a whole', async () => {
+    await showYesterday();
+    await tapControl('Copy day forward');
+    await tapControl('Copy 2 entries');
+
+    await tapControl('Undo');
+
+    expect(await screen.findByText('Nothing logged')).toBeOnTheScreen();
+  });
+
+  test('a past meal with "Log again today" keeps its time', async () => {
+    await showYesterday();
+
+    await tapControl('Log again today: 12:00');
+
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+    expect(listTimeHeadings()).toEqual(['12:00']);
+  });
+
+  test('a meal of today with "Log again today" uses the current time', async () => {
+    await renderEntries([buildEntry({ time: '07:00' })]);
+
+    await tapControl('Log again today: 07:00');
+
+    await waitFor(() => expect(listTimeHeadings()).toEqual(['07:00', '09:00']));
+  });
+});
