@@ -1,6 +1,5 @@
 // A "write" is one element of `AgentChange.records`: `{ collection, before, after }`.
 
-// In order of precedence: a food is the subject of a change only when no entry was logged with it.
 const SUBJECT_COLLECTIONS = ['foodEntries', 'weighIns', 'setLogs', 'dayStatuses', 'foods'];
 
 export function isLiveRecord(record) {

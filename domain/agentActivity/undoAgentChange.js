@@ -43,8 +43,8 @@ const REFERENCE_CHECKS = {
   },
 };
 
-// A referrer precedes what it refers to. A food saved for an entry stays, as it does when the app logs it.
-const SUPPORTING_COLLECTIONS = ['programs', 'sessions', 'exercises'];
+// A session can refer to an exercise, so it is reverted first.
+const SUPPORTING_COLLECTIONS = ['sessions', 'exercises'];
 
 async function isCreatedRecordInUse({ collection, before, after }, listRecords) {
   return !isLiveRecord(before) && collection in REFERENCE_CHECKS && REFERENCE_CHECKS[collection](after, listRecords);

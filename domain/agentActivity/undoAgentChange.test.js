@@ -1,0 +1,159 @@
+import { randomUUID } from 'node:crypto';
+import { createUserStorage, openJournal } from '@/storage';
+import { buildAgentChange, buildCreation, buildUpdate } from '../../test/support/agentBuilders.js';
+import { buildEntry, buildFood, buildRecord, buildWeighIn, NOW, TODAY } from '../../test/support/builders.js';
+import { createMemoryStorage } from '../../test/support/memoryStorage.js';
+import { isAgentChangeUndone, undoAgentChange } from './undoAgentChange.js';
+
+let journal;
+
+beforeEach(async () => {
+  const userStorage = createUserStorage(createMemoryStorage(), 'user');
+  journal = await openJournal({ userStorage, clock: { now: () => new Date(NOW) }, createId: randomUUID });
+});
+
+function writeRecord(collection, fields) {
+  return journal.writeRecords([{ collection, fields }]);
+}
+
+async function applyChange(...records) {
+  await journal.writeRecords(records.map(({ collection, after }) => ({ collection, fields: after })));
+  return buildAgentChange({ records });
+}
+
+async function listIds(collection) {
+  return (await journal.listRecords(collection)).map(({ id }) => id);
+}
+
+test('deletes a logged entry', async () => {
+  const change = await applyChange(buildCreation('foodEntries', buildEntry()));
+
+  expect(await undoAgentChange(change, journal)).toEqual({ revertedCount: 1, changedCount: 0, isInUse: false });
+  expect(await listIds('foodEntries')).toEqual([]);
+});
+
+test('restores a deleted entry', async () => {
+  const change = await applyChange(buildUpdate('foodEntries', buildEntry({ id: 'oats' }), { deleted: true }));
+
+  await undoAgentChange(change, journal);
+
+  expect(await listIds('foodEntries')).toEqual(['oats']);
+});
+
+test('moves an entry back to its earlier date', async () => {
+  const change = await applyChange(buildUpdate('foodEntries', buildEntry({ date: '2026-10-12' }), { date: TODAY }));
+
+  await undoAgentChange(change, journal);
+
+  expect(await journal.listRecords('foodEntries')).toMatchObject([{ date: '2026-10-12' }]);
+});
+
+test('skips only the entry that was edited since', async () => {
+  const change = await applyChange(
+    buildCreation('foodEntries', buildEntry({ id: 'edited' })),
+    buildCreation('foodEntries', buildEntry()),
+  );
+  await writeRecord('foodEntries', { id: 'edited', time: '09:00' });
+
+  expect(await undoAgentChange(change, journal)).toEqual({ revertedCount: 1, changedCount: 1, isInUse: false });
+  expect(await listIds('foodEntries')).toEqual(['edited']);
+});
+
+test('does not restore an updated entry that the user deleted since', async () => {
+  const change = await applyChange(buildUpdate('foodEntries', buildEntry({ id: 'oats' }), { time: '09:00' }));
+  await writeRecord('foodEntries', { id: 'oats', deleted: true });
+
+  expect(await undoAgentChange(change, journal)).toEqual({ revertedCount: 0, changedCount: 1, isInUse: false });
+});
+
+test('undoes two changes to one entry in reverse order', async () => {
+  const entry = buildEntry();
+  const creation = await applyChange(buildCreation('foodEntries', entry));
+  const update = await applyChange(buildUpdate('foodEntries', entry, { time: '09:00' }));
+
+  await undoAgentChange(update, journal);
+  await undoAgentChange(creation, journal);
+
+  expect(await listIds('foodEntries')).toEqual([]);
+});
+
+test('reverts a weigh-in whose healthSampleId was saved since, and keeps that id', async () => {
+  const change = await applyChange(buildUpdate('weighIns', buildWeighIn({ id: 'morning', kg: 80 }), { kg: 81 }));
+  await writeRecord('weighIns', { id: 'morning', healthSampleId: 'sample' });
+
+  await undoAgentChange(change, journal);
+
+  expect(await journal.listRecords('weighIns')).toMatchObject([{ kg: 80, healthSampleId: 'sample' }]);
+});
+
+test('reports a change as undone only when every subject record is as before', () => {
+  const entries = [buildEntry(), buildEntry()];
+  const change = buildAgentChange({ records: entries.map((entry) => buildCreation('foodEntries', entry)) });
+
+  expect(isAgentChangeUndone(change, [entries[0]])).toBe(false);
+  expect(isAgentChangeUndone(change, [])).toBe(true);
+});
+
+describe('a created food', () => {
+  const food = buildFood({ id: 'bar', source: 'custom' });
+
+  test('is deleted while no entry uses it', async () => {
+    await undoAgentChange(await applyChange(buildCreation('foods', food)), journal);
+
+    expect(await listIds('foods')).toEqual([]);
+  });
+
+  test('is kept once an entry of any date uses it', async () => {
+    const change = await applyChange(buildCreation('foods', food));
+    await writeRecord('foodEntries', buildEntry({ food, date: '2026-06-01' }));
+
+    expect(await undoAgentChange(change, journal)).toEqual({ revertedCount: 0, changedCount: 0, isInUse: true });
+    expect(await listIds('foods')).toEqual(['bar']);
+  });
+});
+
+describe('the session and exercise created for a set', () => {
+  const buildSet = (fields) =>
+    buildRecord({ sessionId: 'session', exerciseId: 'dip', setIndex: 0, reps: 5, loadKg: 0, doneAt: NOW, ...fields });
+  const session = buildRecord({ id: 'session', programDayId: null, date: TODAY, state: 'active', prescriptions: [] });
+  let change;
+
+  beforeEach(async () => {
+    change = await applyChange(
+      buildCreation('exercises', buildRecord({ id: 'dip', name: 'Dip' })),
+      buildCreation('sessions', session),
+      buildCreation('setLogs', buildSet({ id: 'set' })),
+    );
+  });
+
+  async function listIdsAfterUndo() {
+    await undoAgentChange(change, journal);
+    return [...(await listIds('sessions')), ...(await listIds('exercises'))];
+  }
+
+  test('are deleted with the set', async () => {
+    expect(await listIdsAfterUndo()).toEqual([]);
+  });
+
+  test('are kept when the set was edited since', async () => {
+    await writeRecord('setLogs', { id: 'set', reps: 6 });
+
+    expect(await listIdsAfterUndo()).toEqual(['session', 'dip']);
+  });
+
+  test.each([
+    ['session', { exerciseId: 'squat' }],
+    ['dip', { sessionId: 'other' }],
+  ])('keep "%s" when a later set refers to it', async (expectedId, fields) => {
+    await writeRecord('setLogs', buildSet(fields));
+
+    expect(await listIdsAfterUndo()).toEqual([expectedId]);
+  });
+
+  test('keep the exercise when a program refers to it', async () => {
+    const dip = { exerciseId: 'dip', sets: 3, reps: 5, loadKg: 0, incrementKg: 0, restSec: 90, loadUpdatedAt: NOW };
+    await writeRecord('programs', { name: 'Push', active: true, days: [{ id: 'day', order: 0, exercises: [dip] }] });
+
+    expect(await listIdsAfterUndo()).toEqual(['dip']);
+  });
+});
