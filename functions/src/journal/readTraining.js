@@ -1,8 +1,4 @@
 import { findActiveProgram, getNextSessionLimit, selectRelevantSessions, SESSION_READ_LIMITS } from '@plateline/domain';
-import { chunk } from 'es-toolkit';
-
-// Firestore's limit on the values of an `in` filter.
-const MAX_IN_FILTER_SIZE = 30;
 
 async function readLatestSessions({ reader, program, toDate, limit }) {
   const sessions = await reader.listRecords('sessions', (query) =>
@@ -12,14 +8,9 @@ async function readLatestSessions({ reader, program, toDate, limit }) {
   return nextLimit ? readLatestSessions({ reader, program, toDate, limit: nextLimit }) : sessions;
 }
 
-export async function readSessionSetLogs(reader, sessions) {
+export function readSessionSetLogs(reader, sessions) {
   const sessionIds = sessions.map(({ id }) => id);
-  const pages = await Promise.all(
-    chunk(sessionIds, MAX_IN_FILTER_SIZE).map((ids) =>
-      reader.listRecords('setLogs', (query) => query.where('sessionId', 'in', ids)),
-    ),
-  );
-  return pages.flat();
+  return reader.listRecordsByField('setLogs', 'sessionId', sessionIds);
 }
 
 /**

@@ -80,10 +80,8 @@ export function createRecordReader(userReference, fetchSnapshot) {
     return (await Promise.all(pages)).flat();
   }
 
-  /** Resolves to a Map from id to record, without the ids that match nothing. */
-  async function getRecordsById(collection, ids) {
-    const records = await listRecordsByField(collection, FieldPath.documentId(), ids.filter(isValidId));
-    return new Map(records.map((record) => [record.id, record]));
+  function listRecordsById(collection, ids) {
+    return listRecordsByField(collection, FieldPath.documentId(), ids.filter(isValidId));
   }
 
   async function isUserDeleted() {
@@ -104,7 +102,7 @@ export function createRecordReader(userReference, fetchSnapshot) {
     listFirstRecords,
     findFirstRecord,
     listRecordsByField,
-    getRecordsById,
+    listRecordsById,
     isUserDeleted,
     assertUserNotDeleted,
   };

@@ -5,7 +5,7 @@ import { runWithPreconditions } from './optimisticTransaction.js';
 import { createRecordReader } from './recordReader.js';
 import { getRecordReference, getUserReference } from './references.js';
 
-const SERVER_WRITER_ID = 'server';
+export const SERVER_WRITER_ID = 'server';
 
 /** One user's journal on the server. Every server write to it is a `writeRecord` in one of its transactions. */
 export function createServerJournal({ firestore, clock, userId }) {
@@ -64,5 +64,11 @@ export function createServerJournal({ firestore, clock, userId }) {
     });
   }
 
-  return { ...createRecordReader(userReference, (source) => source.get()), runTransaction, runOptimisticTransaction };
+  /** Counts tombstones too. Firestore bills one read for each 1,000 documents counted. */
+  async function countDocuments(collection, refineQuery) {
+    return (await refineQuery(userReference.collection(collection)).count().get()).data().count;
+  }
+
+  const directReader = createRecordReader(userReference, (source) => source.get());
+  return { ...directReader, countDocuments, runTransaction, runOptimisticTransaction };
 }

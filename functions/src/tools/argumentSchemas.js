@@ -4,6 +4,7 @@ import {
   createRangeSchema,
   formatNumber,
   LIMITS,
+  normalizeBarcode,
   timeInputSchema,
   unitsSchema,
 } from '@plateline/domain';
@@ -14,10 +15,10 @@ import { z } from 'zod';
 export const MAX_ITEM_COUNT = 50;
 const MAX_ID_LENGTH = 200;
 
-/** An object that refuses unknown keys and reads null as an omitted optional key, which is how many models omit one. */
+/** An object that refuses unknown keys. Many models send null or '' for an optional key that they mean to omit. */
 export function createArgumentsSchema(shape) {
   const allowedKeys = Object.keys(shape).join(', ') || 'none';
-  const isOmitted = (value, key) => value === null && shape[key] instanceof z.ZodOptional;
+  const isOmitted = (value, key) => (value === null || value === '') && shape[key] instanceof z.ZodOptional;
   return z.preprocess(
     (value) => (isPlainObject(value) ? omitBy(value, isOmitted) : value),
     z.strictObject(shape, {
@@ -35,7 +36,11 @@ export const idArgument = z.string().trim().min(1).max(MAX_ID_LENGTH);
 export const requestIdArgument = idArgument.describe('A new UUID for each intended write. Reuse it only to retry.');
 export const dateArgument = z.iso.date({ error: 'Expected a date as YYYY-MM-DD' });
 export const optionalDateArgument = dateArgument.optional().describe("Omit for the user's today.");
-export const timeArgument = timeInputSchema.describe("HH:mm in the user's time zone.");
+export const timeArgument = timeInputSchema.describe('Local HH:mm.');
+export const barcodeArgument = z
+  .string()
+  .transform((text) => normalizeBarcode(text))
+  .refine((barcode) => barcode !== null, 'Expected 8 to 14 digits that end in a valid check digit');
 export const unitArgument = createCaseInsensitiveSchema(unitsSchema);
 export const gramsArgument = createRangeSchema(LIMITS.grams);
 export const repsArgument = createRangeSchema(LIMITS.reps).int();

@@ -1,20 +1,40 @@
-import { sumNutrients } from '@plateline/domain';
+import { sortEntries, sumNutrients } from '@plateline/domain';
+import { ensureDueReview } from '../review/ensureDueReview.js';
 
 export function listRecordsOnDate(reader, collection, date) {
   return reader.listRecords(collection, (query) => query.where('date', '==', date));
 }
 
-/** Resolves to the Targets in force on `date`; a date before the first Targets uses the first. */
-export async function loadTargets({ journal }, date) {
-  const inForce = await journal.findFirstRecord('targets', (query) =>
+/**
+ * Resolves to the Targets in force on `date`; a date before the first Targets uses the first. A due review runs first,
+ * so that targets adapt also for a user who never opens the app.
+ */
+export async function loadTargets(context, date) {
+  const { journal, profile } = context;
+  await ensureDueReview(context, profile);
+  const targets = await journal.findFirstRecord('targets', (query) =>
     query.where('effectiveFrom', '<=', date).orderBy('effectiveFrom', 'desc'),
   );
-  return inForce ?? journal.findFirstRecord('targets', (query) => query.orderBy('effectiveFrom'));
+  return targets ?? journal.findFirstRecord('targets', (query) => query.orderBy('effectiveFrom'));
+}
+
+export async function loadFoodDay(context, date) {
+  const [entries, targets] = await Promise.all([
+    listRecordsOnDate(context.journal, 'foodEntries', date),
+    loadTargets(context, date),
+  ]);
+  return { entries: sortEntries(entries), targets };
 }
 
 /** `remaining` is negative above a target, and null without `targets`. */
-export function calculateDayBalance(dayEntries, targets) {
-  const totals = sumNutrients(dayEntries);
+export function calculateDayBalance({ entries, targets }) {
+  const totals = sumNutrients(entries);
   const remaining = targets && { kcal: targets.kcal - totals.kcal, proteinG: targets.proteinG - totals.proteinG };
   return { totals, remaining };
+}
+
+/** Writes an entry for each of `entryFields` to a `day` from `loadFoodDay`. Returns them with the day's new balance. */
+export function addDayEntries(transaction, day, entryFields) {
+  const entries = entryFields.map((fields) => transaction.writeRecord('foodEntries', fields));
+  return { entries, ...calculateDayBalance({ entries: [...day.entries, ...entries], targets: day.targets }) };
 }

@@ -1,9 +1,10 @@
-import { formatCalendarDate, sortEntries } from '@plateline/domain';
+import { formatCalendarDate } from '@plateline/domain';
 import { pick, sortBy } from 'es-toolkit';
 import { z } from 'zod';
+import { readSessionSetLogs } from '../journal/readTraining.js';
 import { READ_ANNOTATIONS } from './annotations.js';
 import { createArgumentsSchema, optionalDateArgument, resolveDate } from './argumentSchemas.js';
-import { calculateDayBalance, listRecordsOnDate, loadTargets } from './dayQueries.js';
+import { calculateDayBalance, listRecordsOnDate, loadFoodDay } from './dayQueries.js';
 import {
   dayEntriesResult,
   setResult,
@@ -14,27 +15,17 @@ import {
 } from './resultSchemas.js';
 
 async function listDaySets({ journal, profile }, date) {
-  const sessions = await listRecordsOnDate(journal, 'sessions', date);
-  const setLogs = await journal.listRecordsByField(
-    'setLogs',
-    'sessionId',
-    sessions.map(({ id }) => id),
-  );
-  const exercisesById = await journal.getRecordsById(
-    'exercises',
-    setLogs.map(({ exerciseId }) => exerciseId),
-  );
-  return sortBy(setLogs, ['doneAt', 'setIndex']).map((setLog) =>
-    toSetResult(setLog, exercisesById.get(setLog.exerciseId), profile.units),
-  );
+  const setLogs = await readSessionSetLogs(journal, await listRecordsOnDate(journal, 'sessions', date));
+  const exerciseIds = setLogs.map(({ exerciseId }) => exerciseId);
+  const exercises = await journal.listRecordsById('exercises', exerciseIds);
+  return sortBy(setLogs, ['doneAt', 'createdAt']).map((setLog) => toSetResult(setLog, exercises, profile.units));
 }
 
 async function getDay(input, context) {
   const { journal, profile, today, time } = context;
   const date = resolveDate(input, 'date', today);
-  const [entries, targets, dayStatus, weighIns, sets] = await Promise.all([
-    listRecordsOnDate(journal, 'foodEntries', date),
-    loadTargets(context, date),
+  const [foodDay, dayStatus, weighIns, sets] = await Promise.all([
+    loadFoodDay(context, date),
     journal.getRecord('dayStatuses', date),
     listRecordsOnDate(journal, 'weighIns', date),
     listDaySets(context, date),
@@ -42,9 +33,8 @@ async function getDay(input, context) {
 
   return {
     date,
-    entries: sortEntries(entries),
-    ...calculateDayBalance(entries, targets),
-    targets,
+    ...foodDay,
+    ...calculateDayBalance(foodDay),
     status: dayStatus?.status ?? null,
     weighIns: sortBy(weighIns, ['time']).map((weighIn) => toWeighInResult(weighIn, profile.units)),
     sets,

@@ -3,12 +3,38 @@ import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 import { parseInput } from '../parseInput.js';
 import { toUserDateTime } from '../userTime.js';
+import { copyEntriesTool } from './copyEntries.js';
+import { createFoodTool } from './createFood.js';
+import { deleteEntryTool } from './deleteEntry.js';
 import { getDayTool } from './getDay.js';
+import { getProgramTool } from './getProgram.js';
+import { getReviewsTool } from './getReviews.js';
+import { getTrendsTool } from './getTrends.js';
+import { logFoodTool } from './logFood.js';
+import { logSetTool } from './logSet.js';
+import { logWeightTool } from './logWeight.js';
+import { searchFoodTool } from './searchFood.js';
+import { setDayStatusTool } from './setDayStatus.js';
+import { updateEntryTool } from './updateEntry.js';
 import { runWriteCall } from './writeCall.js';
 
 // A tool is `{ name, title, description, inputSchema, outputSchema, annotations, handler }`. The handler receives
 // `(input, context)`, and a tool that is not read-only also receives the transaction through which it writes.
-const TOOLS = [getDayTool];
+const TOOLS = [
+  searchFoodTool,
+  logFoodTool,
+  updateEntryTool,
+  deleteEntryTool,
+  logWeightTool,
+  logSetTool,
+  getDayTool,
+  getTrendsTool,
+  getProgramTool,
+  createFoodTool,
+  copyEntriesTool,
+  setDayStatusTool,
+  getReviewsTool,
+];
 
 function toJsonSchema(schema, options) {
   return omit(z.toJSONSchema(schema, { io: 'input', ...options }), ['$schema']);

@@ -1,4 +1,4 @@
-import { formatMass } from '@plateline/domain';
+import { formatMass, getExerciseName } from '@plateline/domain';
 import { round } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -49,11 +49,13 @@ export const weighInResult = z.object({
   source: z.string(),
 });
 
+export const trendResult = z.object({ trendKg: numberResult.nullable(), trendText: z.string().nullable() });
+
 export const setResult = z.object({
   id: z.string(),
   sessionId: z.string(),
   exerciseId: z.string(),
-  exerciseName: z.string().nullable(),
+  exerciseName: z.string(),
   setIndex: numberResult,
   reps: numberResult,
   loadKg: numberResult,
@@ -70,11 +72,11 @@ export function toWeighInResult(weighIn, units) {
   return weighInResult.parse({ ...weighIn, weightText: formatMass(weighIn.kg, units) });
 }
 
-/** `exercise` is null if it has been deleted. */
-export function toSetResult(setLog, exercise, units) {
-  return setResult.parse({
-    ...setLog,
-    exerciseName: exercise?.name ?? null,
-    loadText: formatMass(setLog.loadKg, units),
-  });
+export function toTrendResult(trendKg, units) {
+  return { trendKg, trendText: trendKg === null ? null : formatMass(trendKg, units, 1) };
+}
+
+export function toSetResult(setLog, exercises, units) {
+  const exerciseName = getExerciseName(exercises, setLog.exerciseId);
+  return setResult.parse({ ...setLog, exerciseName, loadText: formatMass(setLog.loadKg, units) });
 }

@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+import { createCopyFields } from '@plateline/domain';
+import { z } from 'zod';
+import { CREATE_ANNOTATIONS } from './annotations.js';
+import {
+  createArgumentError,
+  createArgumentsSchema,
+  dateArgument,
+  idArgument,
+  MAX_ITEM_COUNT,
+  optionalDateArgument,
+  requestIdArgument,
+  resolveDate,
+} from './argumentSchemas.js';
+import { addDayEntries, listRecordsOnDate, loadFoodDay } from './dayQueries.js';
+import { dayEntriesResult } from './resultSchemas.js';
+
+function selectListedEntries(dayEntries, { entryIds, fromDate }) {
+  const missingIndex = entryIds.findIndex((entryId) => !dayEntries.some(({ id }) => id === entryId));
+  if (missingIndex === -1) return dayEntries.filter(({ id }) => entryIds.includes(id));
+  throw createArgumentError({
+    code: 'not-found',
+    name: `entryIds.${missingIndex}`,
+    value: entryIds[missingIndex],
+    requirement: `Expected the id of a food entry on ${fromDate}, as get_day lists them`,
+  });
+}
+
+function selectAllEntries(dayEntries, { fromDate }) {
+  if (dayEntries.length > 0 && dayEntries.length <= MAX_ITEM_COUNT) return dayEntries;
+  const requirement = `Without entryIds, expected a day with 1 to ${MAX_ITEM_COUNT} food entries, not ${dayEntries.length}`;
+  throw createArgumentError({ name: 'fromDate', value: fromDate, requirement });
+}
+
+async function copyEntries(input, context, transaction) {
+  const fromDate = resolveDate(input, 'fromDate', context.today);
+  const toDate = resolveDate(input, 'toDate', context.today);
+  const [sourceEntries, day] = await Promise.all([
+    listRecordsOnDate(transaction, 'foodEntries', fromDate),
+    loadFoodDay(context, toDate),
+  ]);
+  const entries = input.entryIds ? selectListedEntries(sourceEntries, input) : selectAllEntries(sourceEntries, input);
+  return addDayEntries(transaction, day, createCopyFields({ entries, toDate, createId: () => randomUUID() }));
+}
+
+export const copyEntriesTool = {
+  name: 'copy_entries',
+  title: 'Copy food entries',
+  description:
+    'Copies food entries from one day to another, with their amounts and times, as for "same breakfast as yesterday". ' +
+    'Returns the copies, and the totals and what remains of the targets on toDate.',
+  inputSchema: createArgumentsSchema({
+    requestId: requestIdArgument,
+    fromDate: dateArgument,
+    entryIds: z
+      .array(idArgument)
+      .min(1)
+      .max(MAX_ITEM_COUNT)
+      .optional()
+      .describe('From get_day. Omit for the whole day.'),
+    toDate: optionalDateArgument,
+  }),
+  outputSchema: dayEntriesResult,
+  annotations: CREATE_ANNOTATIONS,
+  handler: copyEntries,
+};

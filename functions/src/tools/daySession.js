@@ -1,0 +1,50 @@
+import {
+  createSessionFields,
+  findOpenSession,
+  planNextWorkout,
+  shiftDate,
+  sortSessionsNewestFirst,
+} from '@plateline/domain';
+import { pick } from 'es-toolkit';
+import { readSessionSetLogs, readTraining } from '../journal/readTraining.js';
+import { SERVER_WRITER_ID } from '../journal/serverJournal.js';
+
+/** Resolves to `{ session, setLogs }`, where `session` is null if `date` has none. */
+async function findDaySession({ date, exerciseId, isDateGiven }, { today, now }, reader) {
+  // A set without a date also belongs to a workout that began before midnight and is still in progress.
+  const sessions = await reader.listRecordsBetween('sessions', isDateGiven ? date : shiftDate(date, -1), date);
+  const setLogs = await readSessionSetLogs(
+    reader,
+    sessions.filter((session) => session.date === date || session.state === 'active'),
+  );
+
+  const daySessions = sortSessionsNewestFirst(sessions.filter((session) => session.date === date));
+  const hasExercise = ({ prescriptions }) =>
+    prescriptions.some((prescription) => prescription.exerciseId === exerciseId);
+  const session = findOpenSession({ sessions, setLogs, today, now }) ?? daySessions.find(hasExercise) ?? daySessions[0];
+  return { session: session ?? null, setLogs };
+}
+
+/** Resolves to the next workout of the active program if it has the exercise, else to null. */
+async function findNextWorkout({ date, exerciseId }, { profile, today, now }, reader) {
+  const workout = planNextWorkout({ ...(await readTraining(reader, date)), units: profile.units, today, now });
+  return workout?.exercises.some(({ prescription }) => prescription.exerciseId === exerciseId) ? workout : null;
+}
+
+/**
+ * Resolves to `{ session, setLogs }`: the session that takes a set of `exerciseId` on `date`, opened if necessary, and a
+ * list that includes its sets.
+ */
+export async function ensureDaySession(target, context, transaction) {
+  const { session, setLogs } = await findDaySession(target, context, transaction);
+  // Parallel calls arrive in any order, so a session opened here for an extra exercise can still become the program day.
+  const isUnplanned = session?.programDayId === null && session.writerId === SERVER_WRITER_ID;
+  if (session && !isUnplanned) return { session, setLogs };
+
+  const workout = await findNextWorkout(target, context, transaction);
+  if (session && !workout) return { session, setLogs };
+
+  const fields = createSessionFields({ workout, date: target.date, today: context.today });
+  const changedFields = session ? pick(fields, ['programDayId', 'prescriptions']) : fields;
+  return { session: transaction.writeRecord('sessions', changedFields, session), setLogs };
+}

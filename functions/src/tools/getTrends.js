@@ -1,0 +1,94 @@
+import {
+  describeDataStatus,
+  ESTIMATE_WINDOW_DAYS,
+  estimateExpenditure,
+  findTargetsForDate,
+  isFullyLogged,
+  listDates,
+  shiftDate,
+  summarizeDailyIntakes,
+  TREND_WINDOW_DAYS,
+} from '@plateline/domain';
+import { compact } from 'es-toolkit';
+import { z } from 'zod';
+import { READ_ANNOTATIONS } from './annotations.js';
+import { createArgumentsSchema } from './argumentSchemas.js';
+import { loadTargets } from './dayQueries.js';
+import { numberResult, targetsResult, toTrendResult, trendResult } from './resultSchemas.js';
+
+const nullableNumberResult = numberResult.nullable();
+const dayResult = z.object({
+  date: z.string(),
+  kcal: nullableNumberResult,
+  proteinG: nullableNumberResult,
+  targetKcal: nullableNumberResult,
+  isFullyLogged: z.boolean(),
+  kg: nullableNumberResult,
+  trendKg: nullableNumberResult,
+});
+
+async function loadTargetsHistory(context, fromDate) {
+  // In sequence, because `loadTargets` can run the review that adds the latest Targets.
+  const firstTargets = await loadTargets(context, fromDate);
+  const laterTargets = await context.journal.listRecords('targets', (query) =>
+    query.where('effectiveFrom', '>', fromDate),
+  );
+  return compact([firstTargets, ...laterTargets]);
+}
+
+function describeDay(date, { dailyIntakes, trendPoints, targetsHistory }) {
+  const intake = dailyIntakes.find((candidate) => candidate.date === date);
+  const trendPoint = trendPoints.find((candidate) => candidate.date === date);
+  return {
+    date,
+    kcal: intake?.kcal ?? null,
+    proteinG: intake?.proteinG ?? null,
+    targetKcal: findTargetsForDate(targetsHistory, date)?.kcal ?? null,
+    isFullyLogged: intake ? isFullyLogged(intake) : false,
+    kg: trendPoint?.kg ?? null,
+    trendKg: trendPoint?.trendKg ?? null,
+  };
+}
+
+async function getTrends(input, context) {
+  const { journal, profile, today } = context;
+  const fromDate = shiftDate(today, -ESTIMATE_WINDOW_DAYS);
+  const [entries, dayStatuses, weighIns, targetsHistory] = await Promise.all([
+    journal.listRecordsBetween('foodEntries', fromDate, today),
+    journal.listRecordsBetween('dayStatuses', fromDate, today),
+    journal.listRecordsBetween('weighIns', shiftDate(today, -TREND_WINDOW_DAYS), today),
+    loadTargetsHistory(context, fromDate),
+  ]);
+  const dailyIntakes = summarizeDailyIntakes({ entries, dayStatuses, targetsHistory });
+  const estimate = estimateExpenditure({ today, dailyIntakes, weighIns });
+  const { trendKg, tdeeKcal, trendPoints } = estimate;
+
+  return {
+    ...toTrendResult(trendKg, profile.units),
+    tdeeKcal,
+    targets: findTargetsForDate(targetsHistory, today),
+    dataStatus: describeDataStatus(estimate),
+    days: listDates(shiftDate(fromDate, 1), today).map((date) =>
+      describeDay(date, { dailyIntakes, trendPoints, targetsHistory }),
+    ),
+  };
+}
+
+export const getTrendsTool = {
+  name: 'get_trends',
+  title: 'Read trends',
+  description:
+    "Reads the smoothed body weight, the daily energy expenditure that Plateline estimates from the user's own intake " +
+    'and weight (tdeeKcal), the current targets, and the 28 days up to today. While tdeeKcal is null, dataStatus says ' +
+    'what is missing: relay that, and do not estimate it yourself.',
+  inputSchema: createArgumentsSchema({}),
+  outputSchema: z.object({
+    ...trendResult.shape,
+    tdeeKcal: nullableNumberResult,
+    targets: targetsResult,
+    dataStatus: z.string(),
+    days: z.array(dayResult),
+  }),
+  annotations: READ_ANNOTATIONS,
+  handler: getTrends,
+};

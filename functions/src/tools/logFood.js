@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import { createEntryFields, createFoodFields } from '@plateline/domain';
+import { memoize } from 'es-toolkit';
+import { z } from 'zod';
+import { getDatabaseFood } from '../foodDatabase/foodDatabase.js';
+import { CREATE_ANNOTATIONS } from './annotations.js';
+import {
+  createArgumentError,
+  createArgumentsSchema,
+  MAX_ITEM_COUNT,
+  optionalDateArgument,
+  requestIdArgument,
+  resolveDate,
+  timeArgument,
+} from './argumentSchemas.js';
+import { addDayEntries, loadFoodDay } from './dayQueries.js';
+import { itemArgument, resolveItemAmount } from './itemAmounts.js';
+import { dayEntriesResult } from './resultSchemas.js';
+
+/** Resolves to the food or null. A database food is saved, so that the phone has it offline. */
+async function ensureSavedFood(foodId, context, transaction) {
+  const version = await transaction.getVersion('foods', foodId);
+  if (version && !version.deleted) return version;
+
+  const food = await getDatabaseFood(context, foodId);
+  return food && transaction.writeRecord('foods', createFoodFields(food), version, { isLowPriority: true });
+}
+
+async function logFood(input, context, transaction) {
+  const date = resolveDate(input, 'date', context.today);
+  const mealFields = {
+    date,
+    time: input.time ?? context.time,
+    mealGroupId: randomUUID(),
+    origin: context.caller.origin,
+  };
+  const getFood = memoize((foodId) => ensureSavedFood(foodId, context, transaction));
+
+  async function createItemFields(item, index) {
+    const food = await getFood(item.foodId);
+    if (food) return createEntryFields({ food, ...resolveItemAmount(item, food, `items.${index}`), ...mealFields });
+    throw createArgumentError({
+      code: 'not-found',
+      name: `items.${index}.foodId`,
+      value: item.foodId,
+      requirement: 'Expected a foodId from search_food or create_food',
+    });
+  }
+
+  const [day, ...entryFields] = await Promise.all([loadFoodDay(context, date), ...input.items.map(createItemFields)]);
+  return addDayEntries(transaction, day, entryFields);
+}
+
+export const logFoodTool = {
+  name: 'log_food',
+  title: 'Log food',
+  description:
+    'Logs one meal: put all its foods in one call. Take every foodId from search_food or create_food; never guess one. ' +
+    "Give each item grams, or portionLabel with portionCount. If the user named no amount, use the food's " +
+    'defaultAmount. Plateline computes calories and macros: state only the numbers that it returns. Returns the new ' +
+    "entries, the day's totals and what remains of its targets. One invalid item logs nothing.",
+  inputSchema: createArgumentsSchema({
+    requestId: requestIdArgument,
+    items: z.array(itemArgument).min(1).max(MAX_ITEM_COUNT),
+    date: optionalDateArgument,
+    time: timeArgument.optional().describe('Local HH:mm. Omit for now.'),
+  }),
+  outputSchema: dayEntriesResult,
+  annotations: CREATE_ANNOTATIONS,
+  handler: logFood,
+};

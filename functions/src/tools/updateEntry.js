@@ -1,0 +1,64 @@
+import { isEqual, pick } from 'es-toolkit';
+import { z } from 'zod';
+import { OVERWRITE_ANNOTATIONS } from './annotations.js';
+import {
+  createArgumentError,
+  createArgumentsSchema,
+  dateArgument,
+  gramsArgument,
+  idArgument,
+  repsArgument,
+  resolveDate,
+  timeArgument,
+  unitArgument,
+} from './argumentSchemas.js';
+import { anyEntryResult, findEntry } from './entryKinds.js';
+
+const inputSchema = createArgumentsSchema({
+  entryId: idArgument,
+  grams: gramsArgument.optional(),
+  date: dateArgument.optional(),
+  time: timeArgument.optional(),
+  weight: z.number().optional(),
+  reps: repsArgument.optional(),
+  load: z.number().optional(),
+  unit: unitArgument.optional(),
+})
+  .refine((input) => Object.keys(input).length > 1, 'Expected at least one of grams, date, time, weight, reps and load')
+  .refine((input) => 'unit' in input === ('weight' in input || 'load' in input), {
+    path: ['unit'],
+    error: 'Expected "kg" or "lb" together with weight or load, and no unit otherwise',
+  });
+
+function assertApplicable(changes, { label, fieldNames, convertedNames }) {
+  const allowedNames = [...convertedNames, ...fieldNames];
+  const name = Object.keys(changes).find((key) => !allowedNames.includes(key));
+  if (!name) return;
+  const requirement = `Does not apply to a ${label}; allowed: ${allowedNames.join(', ')}`;
+  throw createArgumentError({ name, value: changes[name], requirement });
+}
+
+async function updateEntry({ entryId, ...changes }, context, transaction) {
+  resolveDate(changes, 'date', context.today);
+  const { kind, record } = await findEntry(transaction, entryId);
+  assertApplicable(changes, kind);
+
+  const fields = { ...pick(changes, kind.fieldNames), ...kind.convertArguments(changes, record) };
+  // A retried call must not add a second AgentChange.
+  const isUnchanged = isEqual(record, { ...record, ...fields });
+  const updatedRecord = isUnchanged ? record : transaction.writeRecord(kind.collection, fields, record);
+  return { entry: await kind.toResult(updatedRecord, context) };
+}
+
+export const updateEntryTool = {
+  name: 'update_entry',
+  title: 'Correct an entry',
+  description:
+    'Corrects a food entry (grams, date, time), a weigh-in (weight with unit, date, time) or a set (reps, load with ' +
+    'unit). Take entryId from get_day or from the call that logged it, and send only what changes. To change the food ' +
+    'or the exercise, delete the entry and log it again.',
+  inputSchema,
+  outputSchema: anyEntryResult,
+  annotations: OVERWRITE_ANNOTATIONS,
+  handler: updateEntry,
+};
