@@ -15,6 +15,12 @@ export function getProgramDayName(day) {
   return day.name ?? `Day ${day.order + 1}`;
 }
 
+/** The name of the session's program day, if any of `programs` still has that day. */
+export function getSessionName(session, programs) {
+  const day = programs.flatMap(({ days }) => days).find(({ id }) => id === session.programDayId);
+  return day ? getProgramDayName(day) : 'Workout';
+}
+
 /** A slot is one exercise of a program day. Slots and prescriptions with equal keys progress together. */
 export function getSlotKey({ exerciseId, sets, reps }) {
   return `${exerciseId}:${sets}x${reps}`;

@@ -1,4 +1,4 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { minBy, orderBy, uniqBy } from 'es-toolkit';
 import { findPrescription, listSlotSessions, SLOT_WINDOW_SIZE } from './historyWindow.js';
 import { dropLoad, raiseLoad } from './loads.js';
 import { findBaselineSlot, getSlotKey, listProgramSlots } from './programs.js';
@@ -20,7 +20,7 @@ export function judgeSets(prescription, sets) {
 function createResult(session, slot, setLogs) {
   const prescription = findPrescription(session, slot);
   const sets = listExerciseSets(session, slot.exerciseId, setLogs);
-  const startedAt = sets[0]?.doneAt ?? session.createdAt;
+  const startedAt = minBy(sets, ({ doneAt }) => Date.parse(doneAt))?.doneAt ?? session.createdAt;
   return { date: session.date, startedAt, prescription, sets, ...judgeSets(prescription, sets) };
 }
 

@@ -49,7 +49,7 @@ function chooseDoneAt(session, setLogs, now) {
 }
 
 /** The lowest `setIndex` that none of `sets` uses. */
-export function findFreeSetIndex(sets) {
+function findFreeSetIndex(sets) {
   const usedIndexes = new Set(sets.map(({ setIndex }) => setIndex));
   let setIndex = 0;
   while (usedIndexes.has(setIndex)) setIndex += 1;

@@ -1,4 +1,4 @@
-import { buildRecord, YESTERDAY } from './builders.js';
+import { buildRecord, NOW, TODAY, YESTERDAY } from './builders.js';
 
 export const SQUAT_ID = 'common-squat';
 export const BENCH_PRESS_ID = 'common-bench-press';
@@ -67,4 +67,30 @@ export function buildTrainingHistory(workouts) {
     );
   }
   return { sessions, setLogs };
+}
+
+/** One `[loadKg, reps]` per item of `repCounts`. The default meets the default prescription. */
+export function buildSets(loadKg, repCounts = [5, 5, 5]) {
+  return repCounts.map((reps) => [loadKg, reps]);
+}
+
+/** Workout A has the default squat slot. Workout B has the bench press, 3 × 5 at 60 kg. */
+export function buildTwoDayProgram(fields) {
+  const benchSlot = buildSlot({ exerciseId: BENCH_PRESS_ID, loadKg: 60 });
+  const secondDay = buildProgramDay({ id: 'day-b', order: 1, name: 'Workout B', exercises: [benchSlot] });
+  return buildProgram({ days: [buildProgramDay(), secondDay], ...fields });
+}
+
+export function buildOneSlotProgram(slotFields) {
+  return buildProgram({ days: [buildProgramDay({ exercises: [buildSlot(slotFields)] })] });
+}
+
+/** Records by collection for `program` and the `workouts` of `buildTrainingHistory`. */
+export function buildTrainingRecords({ program = buildProgram(), workouts = [] } = {}) {
+  return { programs: [program], exercises: [buildExercise()], ...buildTrainingHistory(workouts) };
+}
+
+/** The `training` parameter of the domain's functions. */
+export function buildTraining({ program = buildProgram(), workouts = [], units = 'kg' } = {}) {
+  return { program, ...buildTrainingHistory(workouts), units, today: TODAY, now: new Date(NOW) };
 }
