@@ -4,7 +4,8 @@ export function createFakeNotifications({ controls, clock }) {
   const tapListeners = new Set();
   let wasRequested = false;
 
-  const hasPermission = async () => wasRequested && !controls.getState().deniesNotifications;
+  const isAllowed = () => wasRequested && !controls.getState().deniesNotifications;
+  const hasPermission = async () => isAllowed();
   const listScheduled = () => [...scheduledById.values()];
   async function scheduleNotification(notification) {
     scheduledById.set(notification.id, notification);
@@ -25,7 +26,7 @@ export function createFakeNotifications({ controls, clock }) {
       return () => tapListeners.delete(listener);
     },
     listScheduled,
-    listDelivered: () => listScheduled().filter(({ date }) => date <= clock.now()),
+    listDelivered: () => listScheduled().filter(({ date }) => isAllowed() && date <= clock.now()),
     tapNotification: (id) => tapListeners.forEach((listener) => listener(id)),
   };
 }

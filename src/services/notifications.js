@@ -1,8 +1,11 @@
+import { limitAsync } from 'es-toolkit';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 // Each notification id has its own Android channel, whose name the user sees in the system settings.
 const CHANNEL_NAMES = { restTimer: 'Rest timer', weeklyReview: 'Sunday review' };
+// iOS truncates a trigger date to whole seconds and throws unless the result is in the future.
+const MIN_LEAD_TIME_MS = 2000;
 
 async function createChannels() {
   if (Platform.OS !== 'android') return;
@@ -23,19 +26,25 @@ export function createNotifications() {
     }),
   });
 
-  async function scheduleNotification({ id, title, body }, trigger) {
-    await createChannels();
-    await Notifications.scheduleNotificationAsync({
-      identifier: id,
-      content: { title, body, sound: true },
-      trigger: { ...trigger, channelId: id },
+  // Scheduling takes several native calls. Without the queue, a later cancellation could finish before it.
+  const runInOrder = limitAsync((operation) => operation(), 1);
+
+  function scheduleNotification({ id, title, body }, trigger) {
+    return runInOrder(async () => {
+      await createChannels();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true },
+        trigger: { ...trigger, channelId: id },
+      });
     });
   }
 
   /** Calls `listener` with the id of each tapped notification, including the one that launched the app. */
   function subscribeToTaps(listener) {
     function handleResponse(response) {
-      Notifications.clearLastNotificationResponse();
+      // Deferred, so that every listener that subscribes in the same tick receives the launch response.
+      queueMicrotask(Notifications.clearLastNotificationResponse);
       listener(response.notification.request.identifier);
     }
 
@@ -52,12 +61,16 @@ export function createNotifications() {
       await createChannels();
       return (await Notifications.requestPermissionsAsync()).granted;
     },
-    scheduleOnce: ({ date, ...notification }) => scheduleNotification(notification, { type: 'date', date }),
+    scheduleOnce: ({ date, ...notification }) =>
+      scheduleNotification(notification, {
+        type: 'date',
+        date: Math.max(date.getTime(), Date.now() + MIN_LEAD_TIME_MS),
+      }),
     /** `weekday` 0 is Sunday, as in `Date`; the library counts from 1. */
     scheduleWeekly: ({ weekday, hour, minute, ...notification }) =>
       scheduleNotification(notification, { type: 'weekly', weekday: weekday + 1, hour, minute }),
-    cancel: Notifications.cancelScheduledNotificationAsync,
-    cancelAll: Notifications.cancelAllScheduledNotificationsAsync,
+    cancel: (id) => runInOrder(() => Notifications.cancelScheduledNotificationAsync(id)),
+    cancelAll: () => runInOrder(Notifications.cancelAllScheduledNotificationsAsync),
     subscribeToTaps,
   };
 }
