@@ -1,3 +1,9 @@
-export { EntryAmountSheet } from './components/EntryAmountSheet';
+import { AddFoodScreen } from './screens/AddFoodScreen';
+import { FoodFormScreen } from './screens/FoodFormScreen';
+import { ScannerScreen } from './screens/ScannerScreen';
 
-export const foodScreens = {};
+export { EntryAmountSheet } from './components/EntryAmountSheet';
+export { NutrientSummary } from './components/NutrientSummary';
+export { TimeField } from './components/TimeField';
+
+export const foodScreens = { AddFood: AddFoodScreen, Scanner: ScannerScreen, FoodForm: FoodFormScreen };

@@ -1,3 +1,4 @@
+import { createFoodFields } from '@plateline/domain';
 import Star from 'lucide-react-native/icons/star';
 import { IconButton } from '@/shared/components';
 import { useJournalWrite, useRecord } from '@/shared/hooks';
@@ -18,7 +19,9 @@ export function PinButton({ food }) {
       icon={isPinned ? FilledStar : Star}
       label={isPinned ? 'Unpin from Usual' : 'Pin to Usual'}
       disabled={isLoading}
-      onPress={() => write([{ collection: 'foods', fields: { ...(savedFood ?? food), usual: !isPinned } }])}
+      onPress={() =>
+        write([{ collection: 'foods', fields: createFoodFields({ ...(savedFood ?? food), usual: !isPinned }) }])
+      }
     />
   );
 }

@@ -1,8 +1,9 @@
-import { calculateNutrients, formatAmount, OUNCE_PORTION } from '@plateline/domain';
+import { calculateNutrients, getDefaultAmount, OUNCE_PORTION } from '@plateline/domain';
 import { uniqBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, FormField, Sheet } from '@/shared/components';
 import { spacing } from '@/shared/theme';
+import { formatFoodDetails } from '../foodLabels';
 import { usePortionForm } from '../hooks/usePortionForm';
 import { NutrientSummary } from './NutrientSummary';
 import { PinButton } from './PinButton';
@@ -10,7 +11,9 @@ import { TimeField } from './TimeField';
 import { UnitPicker } from './UnitPicker';
 
 function listUnits(food, initialPortion) {
-  const portions = [initialPortion, null, OUNCE_PORTION, ...(food?.portions ?? [])];
+  // The default portion is the label serving, which `food.portions` may lack.
+  const servings = food ? [getDefaultAmount(food).portion, ...food.portions] : [];
+  const portions = [initialPortion, null, OUNCE_PORTION, ...servings];
   return uniqBy(portions, (portion) => portion?.label);
 }
 
@@ -40,7 +43,7 @@ export function PortionSheet({
   return (
     <Sheet
       title={name}
-      subtitle={[food?.brand, amount ? formatAmount(amount) : 'No amount'].filter(Boolean).join(' · ')}
+      subtitle={formatFoodDetails(food, amount) || 'Enter an amount'}
       accessory={food && <PinButton food={food} />}
       footer={<Button title={submitTitle} onPress={form.submit} />}
       onClose={onClose}
@@ -65,9 +68,7 @@ export function PortionSheet({
         onSelect={selectPortion}
       />
       <NutrientSummary nutrients={amount && calculateNutrients(per100g, amount.grams)} />
-      {onEditFood && food.source === 'custom' && (
-        <Button isCompact variant="quiet" title="Edit this food" onPress={onEditFood} />
-      )}
+      {onEditFood && <Button isCompact variant="quiet" title="Edit this food" onPress={onEditFood} />}
     </Sheet>
   );
 }

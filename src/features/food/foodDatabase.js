@@ -1,0 +1,8 @@
+// Longer than the server's own limit for the food database, to allow for a cold start and a slow connection.
+const TIMEOUT_MS = 15_000;
+
+/** `request` is `{ query }` or `{ barcode }`. Rejects when the database cannot be reached. */
+export async function fetchDatabaseFoods(callFunction, request) {
+  const { foods } = await callFunction('searchFood', request, { timeoutMs: TIMEOUT_MS });
+  return foods;
+}
