@@ -27,7 +27,7 @@ function generateWeighIns({ dates, random }) {
 /** The records of an account that finished onboarding at `createdAt`, by collection. */
 export function generateOnboardedJournal({ userId, createdAt, profile }) {
   const tz = Intl.DateTimeFormat().resolvedOptions().timeZone;
-  const goalFields = { goal: 'lose', rateKgPerWeek: 0.5, proteinGPerKg: 2 };
+  const goalFields = { goal: 'lose', rateKgPerWeek: 0.4, proteinGPerKg: 2 };
   const profileFields = { units: 'kg', sex: 'm', heightCm: 180, ...goalFields, tz, healthSync: false, ...profile };
   const effectiveFrom = toLocalDate(createdAt);
   const targetFields = { effectiveFrom, kcal: 2200, proteinG: 165, mode: 'provisional', tdeeKcal: null };

@@ -16,6 +16,9 @@ export function createBrowserServices() {
     focus.call(this, { preventScroll: this.closest('[role="dialog"]') !== null });
   };
 
+  // On a phone nothing shrinks in a row unless its style says so.
+  document.head.insertAdjacentHTML('beforeend', '<style>svg { flex-shrink: 0 }</style>');
+
   return {
     files: { shareTextFile: async (file) => downloadTextFile(file) },
     system: { ...system, shareText: system.copyText, openSettings: async () => {}, setKeepAwake: async () => {} },

@@ -9,12 +9,14 @@ import { findPartitionKey, getSlot, listLocationKeys } from './slots.js';
  * Tombstones are never returned. `query` is one of:
  *   {}                every record
  *   { from, to }      dated records within the inclusive bounds; without `to`, all from `from` on
+ *   { dates }         records on these distinct dates, of a collection that is partitioned by day
  *   { latest: n }     the n most recent dated records, newest first
  *   { ids }           the existing records with these ids, in the same order
  *   { pinned: true }  pinned foods
  */
-export function runQuery(values, collection, { from, to, latest, ids, pinned }) {
+export function runQuery(values, collection, { from, to, dates, latest, ids, pinned }) {
   if (ids) return selectByIds(values, collection, ids);
+  if (dates) return selectPartitions(values, collection, dates);
   if (pinned) return selectPartitions(values, collection, [PINNED_PARTITION]);
 
   const isInRange = (record) => {

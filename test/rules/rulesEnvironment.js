@@ -23,7 +23,7 @@ export const OWNER_RECORDS = {
   programs: buildProgram(),
   exercises: buildExercise(),
   sessions: buildSession(),
-  setLogs: buildSetLog(),
+  setLogs: buildSetLog({ session: buildSession() }),
 };
 
 /** Firestore instances named `owner`, `otherUser` and `signedOut`. */

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { Calendar } from 'react-native-calendars';
 import { useToday } from '../hooks';
-import { applyOpacity, colors } from '../theme';
+import { applyOpacity, colors, sizes } from '../theme';
 import { FieldFrame } from './FieldFrame';
 import { ListRow } from './ListRow';
 
@@ -19,6 +19,17 @@ const CALENDAR_THEME = {
   todayTextColor: colors.accent,
   selectedDayBackgroundColor: colors.accent,
   selectedDayTextColor: colors.onAccent,
+  // The library's day cells are 32 px. These shrink in width only where seven do not fit.
+  'stylesheet.day.basic': {
+    base: {
+      width: sizes.touchTarget,
+      maxWidth: '100%',
+      height: sizes.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  },
+  textDayStyle: { marginTop: 0 },
 };
 
 /** A month grid of the dates up to today. */

@@ -5,7 +5,7 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../hooks';
-import { colors, layoutStyles, radius, sizes, spacing, textStyles } from '../theme';
+import { colors, layoutStyles, radius, sizes, spacing, textStyles, zIndexes } from '../theme';
 import { IconButton } from './IconButton';
 
 export const IsInSheetContext = createContext(false);
@@ -47,7 +47,7 @@ export function Sheet({ title, subtitle, accessory, footer, onClose, children })
 
   return (
     <Portal>
-      <View aria-modal role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      <View aria-modal role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.overlay}>
         <FooterContentContext value={footer}>
           <BottomSheet
             accessible={false}
@@ -84,6 +84,7 @@ export function Sheet({ title, subtitle, accessory, footer, onClose, children })
 }
 
 const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, zIndex: zIndexes.sheet },
   background: {
     backgroundColor: colors.surface,
     borderRadius: 0,

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastContext } from '../state';
-import { colors, layoutStyles, radius, sizes, spacing, surfaceStyles, textStyles } from '../theme';
+import { colors, layoutStyles, radius, sizes, spacing, surfaceStyles, textStyles, zIndexes } from '../theme';
 import { Button } from './Button';
 
 const TOAST_DURATION_MS = 5000;
@@ -33,7 +33,7 @@ export function ToastProvider({ children }) {
         // Clears the tab bar and a button above it; with the keyboard open, only the button.
         <KeyboardStickyView
           offset={{ opened: insets.bottom + BAR_HEIGHT }}
-          style={[styles.anchor, { bottom: insets.bottom + 2 * BAR_HEIGHT }]}
+          style={[styles.anchor, toast.actionLabel && styles.actionAnchor, { bottom: insets.bottom + 2 * BAR_HEIGHT }]}
         >
           <Animated.View entering={FadeInDown.duration(150)} style={styles.toast}>
             <View style={styles.message}>
@@ -50,7 +50,14 @@ export function ToastProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'box-none' },
+  anchor: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    zIndex: zIndexes.messageToast,
+    pointerEvents: 'none',
+  },
+  actionAnchor: { zIndex: zIndexes.actionToast, pointerEvents: 'box-none' },
   toast: {
     ...surfaceStyles.inset,
     ...layoutStyles.row,

@@ -2,6 +2,7 @@ export * from './useBackButton';
 export * from './useClockValue';
 export * from './useCoachAccess';
 export * from './useDeviceStatus';
+export * from './useDiscardGuard';
 export * from './useExpenditureEstimate';
 export * from './useIsWide';
 export * from './useJournalState';

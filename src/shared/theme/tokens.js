@@ -30,6 +30,9 @@ export const sizes = {
   wideBreakpoint: 700,
 };
 
+// A sheet covers an earlier Undo toast, which would otherwise lie on its controls, but not a message about a failure.
+export const zIndexes = { actionToast: 1, sheet: 2, messageToast: 3 };
+
 /** `color` is `#RRGGBB`; `opacity` is 0 to 1. */
 export function applyOpacity(color, opacity) {
   return (

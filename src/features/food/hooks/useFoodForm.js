@@ -1,10 +1,9 @@
 import { createFoodFields } from '@plateline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useJournalWrite, useSchemaForm } from '@/shared/hooks';
+import { useDiscardGuard, useJournalWrite, useSchemaForm } from '@/shared/hooks';
 import { useServices, useToast } from '@/shared/state';
 import { createFoodFromForm, foodFormSchema, getFoodFormDefaults } from '../foodForm';
-import { useDiscardGuard } from './useDiscardGuard';
 
 /** `food` is the custom food to edit, or null for a new one. `savedFood` is null until the form has been saved. */
 export function useFoodForm({ food, barcode, prefill, returnsOnSave }) {

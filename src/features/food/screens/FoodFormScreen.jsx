@@ -1,10 +1,9 @@
 import Barcode from 'lucide-react-native/icons/barcode';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { Banner, Button, DetailScreen, IconButton, LoadingIndicator } from '@/shared/components';
+import { Banner, Button, DetailScreen, DiscardSheet, IconButton, LoadingIndicator } from '@/shared/components';
 import { useRecord } from '@/shared/hooks';
 import { colors } from '@/shared/theme';
-import { DiscardSheet } from '../components/DiscardSheet';
 import { FoodFields } from '../components/FoodFields';
 import { LogFoodSheet } from '../components/LogFoodSheet';
 import { formatBarcode } from '../foodLabels';

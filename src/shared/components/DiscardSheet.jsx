@@ -1,4 +1,4 @@
-import { ConfirmSheet } from '@/shared/components';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** `guard` is the result of `useDiscardGuard`. */
 export function DiscardSheet({ guard }) {
