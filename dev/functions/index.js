@@ -1,4 +1,3 @@
-import { generateKeyPairSync } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -8,15 +7,11 @@ import { createLanguageModel } from '../../functions/src/languageModel.js';
 import { AGENT_ORIGIN } from '../emulatorSettings.js';
 import { handleClockRequest, movableClock } from './clock.js';
 import { createDevFdcClient } from './fdc/devFdcClient.js';
+import { generateJwks } from './jwks.js';
 import { createScriptedModel } from './model/scriptedModel.js';
 import { createFakePurchaseVerifiers } from './purchaseVerifiers.js';
 
 const { MODEL_BASE_URL, MODEL_NAME, MODEL_API_KEY } = process.env;
-
-function generateJwks() {
-  const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  return { keys: [privateKey.export({ format: 'jwk' })] };
-}
 
 initializeApp();
 
