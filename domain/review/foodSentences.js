@@ -2,7 +2,7 @@ import { groupBy, maxBy, medianBy, minBy, sumBy } from 'es-toolkit';
 import { calculateNutrients } from '../nutrition/macros.js';
 import { EVENING_START_TIME } from '../targets/dailyIntakes.js';
 import { formatNumber } from '../units/formatting.js';
-import { shortenFoodName } from './foodNames.js';
+import { shortenFoodName } from './names.js';
 import { calculateShortfallKcal, calculateSurplusKcal, roundToStep } from './kcalGaps.js';
 
 const DAY_PARTS = [

@@ -5,6 +5,7 @@ import { EVENING_START_TIME } from '../targets/dailyIntakes.js';
 import { KCAL_PER_KG } from '../targets/expenditure.js';
 import { convertFromKg } from '../units/conversions.js';
 import { formatMass, formatNumber } from '../units/formatting.js';
+import { toMidSentenceCase } from './names.js';
 import { calculateShortfallKcal, calculateSurplusKcal } from './kcalGaps.js';
 
 const MAX_NAMED_DAY_COUNT = 3;
@@ -23,7 +24,7 @@ export function describeUnderweight({ weight, profile }) {
 }
 
 export function describeRapidLoss({ weight, week, targets, profile }) {
-  const reason = `as losing ${formatMass(weight.weeklyLossKg, profile.units, 1)} a week can cost you muscle and energy`;
+  const reason = `as your average loss of ${formatMass(weight.weeklyLossKg, profile.units, 1)} a week can cost you muscle and energy`;
   const shortfallKcal =
     week.meanKcal === null ? 0 : calculateShortfallKcal({ ...week, meanTargetKcal: targets.newTargets.kcal });
   const amount = shortfallKcal > 0 ? `about ${formatNumber(shortfallKcal)} kcal` : 'a little';
@@ -73,7 +74,7 @@ export function describeMissedTraining({ training }) {
 
 export function describeStalledLift({ training, profile }) {
   const { name, toKg } = training.stalledLift;
-  return `Rebuild your ${name} from ${formatMass(toKg, profile.units)}, and the load will rise again as you complete every rep.`;
+  return `Rebuild your ${toMidSentenceCase(name)} from ${formatMass(toKg, profile.units)}, and the load will rise again as you complete every rep.`;
 }
 
 export function describeFollowTarget({ targets: { oldTargets, newTargets, calculation } }) {

@@ -1,5 +1,7 @@
-export const reviewScreens = {};
-export function useReviewSchedule() {}
-export function TodayReviewCard() {
-  return null;
-}
+import { ReviewListScreen } from './screens/ReviewListScreen';
+import { ReviewScreen } from './screens/ReviewScreen';
+
+export { TodayReviewCard } from './components/TodayReviewCard';
+export { useReviewSchedule } from './hooks/useReviewSchedule';
+
+export const reviewScreens = { Reviews: ReviewListScreen, Review: ReviewScreen };

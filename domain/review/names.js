@@ -8,11 +8,12 @@ const CATEGORIES = toWordSet(
     'fast foods, fish, game meat, melons, mollusks, nuts, seeds, snacks',
 );
 const NOUNS_WITH_VARIETY = toWordSet('beans, bread, cheese, chocolate, milk, oil, rice, sauce, sausage, soup, yogurt');
+const PREPARATIONS = toWordSet('baked, canned, cooked, fried, grilled, mixed, pickled, raw, smoked, steamed');
 const CUTS = toWordSet('breast, chop, drumstick, leg, liver, loin, steak, tenderloin, thigh, wing, yolk');
 const PROPER_ADJECTIVES = toWordSet('Brazil, Brussels, Caesar, English, French, Greek, Italian, Swiss, Thai');
 
 /** Lowers a sentence-case initial. Text with further capitals is a brand or a title and keeps its case. */
-function toMidSentenceCase(text) {
+export function toMidSentenceCase(text) {
   const hasOtherCapitals = text.slice(1) !== text.slice(1).toLowerCase();
   return hasOtherCapitals || PROPER_ADJECTIVES.has(text.split(' ')[0]) ? text : text.toLowerCase();
 }
@@ -20,7 +21,7 @@ function toMidSentenceCase(text) {
 function combineParts([noun, ...qualifiers]) {
   const [variety] = qualifiers;
   if (!variety) return noun;
-  if (CATEGORIES.has(noun)) return variety;
+  if (CATEGORIES.has(noun)) return PREPARATIONS.has(variety) ? `${variety} ${noun}` : combineParts(qualifiers);
   if (variety === 'ground' || (NOUNS_WITH_VARIETY.has(noun) && variety.split(' ').length <= 2)) {
     return variety.includes(noun) ? variety : `${variety} ${noun}`;
   }
@@ -34,7 +35,7 @@ function combineParts([noun, ...qualifiers]) {
 export function shortenFoodName(name) {
   const parts = name
     .replace(/\([^)]*\)/g, '')
-    .split(', ')
+    .split(/,\s/)
     .map((part) => toMidSentenceCase(part.trim()))
     // USDA's survey foods abbreviate "not further specified" as NFS and "not specified" as NS.
     .filter((part) => part !== '' && !/^NF?S\b/.test(part));

@@ -1,0 +1,75 @@
+import {
+  convertToKg,
+  formatMass,
+  formatNumber,
+  formatSignedNumber,
+  KCAL_PER_KG,
+  LIMITS,
+  MAX_WEEKLY_CHANGE_KCAL,
+} from '@plateline/domain';
+
+const LIMIT_DESCRIPTIONS = {
+  maintenance: { title: 'No deficit', detail: 'Your trend is below a healthy weight, so the target aims to maintain' },
+  floor: { title: 'Calorie floor', detail: `A target is never below ${formatNumber(LIMITS.targetKcal.min)} kcal` },
+  ceiling: { title: 'Calorie ceiling', detail: `A target is never above ${formatNumber(LIMITS.targetKcal.max)} kcal` },
+  noDecrease: { title: 'No cut this week', detail: 'The target doesn’t fall while you’re losing weight this fast' },
+};
+
+function describeWeeklyLimit(allowedChangeKcal, oldKcal) {
+  const usedKcal = MAX_WEEKLY_CHANGE_KCAL - allowedChangeKcal;
+  const limit = `At most ${allowedChangeKcal} kcal from your old ${formatNumber(oldKcal)}`;
+  const detail = usedKcal > 0 ? `${limit}, as it already moved ${usedKcal} within 7 days` : limit;
+  return { title: 'Weekly limit', detail };
+}
+
+function describeEnergy(kg, dayCount, units) {
+  const kcalPerUnit = formatNumber(convertToKg(1, units) * KCAL_PER_KG);
+  return `${formatMass(Math.abs(kg), units)} × ${kcalPerUnit} kcal ÷ ${formatNumber(dayCount, 1)} days`;
+}
+
+function describeGoal(goalRateKg, units) {
+  if (goalRateKg === 0) return { title: 'To maintain' };
+  const title = `To ${goalRateKg < 0 ? 'lose' : 'gain'} ${formatMass(Math.abs(goalRateKg), units)} a week`;
+  return { title, detail: describeEnergy(goalRateKg, 7, units) };
+}
+
+/** The rows, each `{ title, detail, value, unit, isTotal }`, that lead from the estimate to the targets of `review`. */
+export function listCalculationSteps({ oldTargets, newTargets, figures: { estimate, weight, calculation } }, units) {
+  // Each term is a difference of rounded totals, so that the column adds up as displayed.
+  const intakeKcal = Math.round(estimate.meanIntakeKcal);
+  const tdeeKcal = Math.round(estimate.tdeeKcal);
+  const goalKcal = Math.round(estimate.tdeeKcal + calculation.goalOffsetKcal);
+  const limitSteps = calculation.limits.map(({ id, kcal }, index, limits) => ({
+    ...(LIMIT_DESCRIPTIONS[id] ?? describeWeeklyLimit(calculation.allowedChangeKcal, oldTargets.kcal)),
+    value: formatSignedNumber(kcal - (limits[index - 1]?.kcal ?? goalKcal)),
+  }));
+  const proteinPerUnit = formatNumber(calculation.proteinGPerKg * convertToKg(1, units), 2);
+
+  const kcalSteps = [
+    {
+      title: 'You ate',
+      detail: `Average of ${estimate.fullyLoggedDayCount} fully logged days out of ${estimate.historyDayCount}`,
+      value: formatNumber(intakeKcal),
+    },
+    {
+      title: estimate.trendChangeKg > 0 ? 'Stored as weight' : 'Drawn from weight',
+      detail: describeEnergy(estimate.trendChangeKg, estimate.elapsedDayCount, units),
+      value: formatSignedNumber(tdeeKcal - intakeKcal),
+    },
+    { title: 'You burn about', value: formatNumber(tdeeKcal), isTotal: true },
+    { ...describeGoal(weight.goalRateKg, units), value: formatSignedNumber(goalKcal - tdeeKcal) },
+    ...limitSteps,
+    { title: 'Calorie target', value: formatNumber(newTargets.kcal), isTotal: true },
+  ];
+
+  return [
+    ...kcalSteps.map((step) => ({ ...step, unit: 'kcal' })),
+    {
+      title: 'Protein target',
+      detail: `${formatMass(weight.trendKg, units, 1)} trend × ${proteinPerUnit} g per ${units}`,
+      value: formatNumber(newTargets.proteinG),
+      unit: 'g',
+      isTotal: true,
+    },
+  ];
+}

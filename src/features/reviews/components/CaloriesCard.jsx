@@ -1,0 +1,34 @@
+import { formatNumber } from '@plateline/domain';
+import { Text } from 'react-native';
+import { colors, textStyles } from '@/shared/theme';
+import { formatCount } from '../reviewLabels';
+import { FigureCard } from './FigureCard';
+import { isOverTarget, WeekChart } from './WeekChart';
+
+function createPill({ meanKcal, meanTargetKcal }) {
+  const gapKcal = Math.round(meanKcal) - Math.round(meanTargetKcal);
+  return {
+    text: gapKcal === 0 ? 'On target' : `${formatNumber(Math.abs(gapKcal))} ${gapKcal > 0 ? 'over' : 'under'} a day`,
+    color: isOverTarget({ kcal: meanKcal, targetKcal: meanTargetKcal }) ? colors.warning : colors.accent,
+  };
+}
+
+export function CaloriesCard({ intake }) {
+  const { days, meanKcal, meanTargetKcal } = intake;
+  if (days.length === 0) return null;
+
+  const excludedCount = days.filter(({ isCounted }) => !isCounted).length;
+  const hasMean = meanKcal !== null;
+  const summary = hasMean
+    ? `${formatNumber(meanKcal)} of ${formatNumber(meanTargetKcal)} kcal on average`
+    : 'No fully logged days to average';
+
+  return (
+    <FigureCard title="Calories" pill={hasMean && createPill(intake)} summary={summary}>
+      <WeekChart days={days} />
+      <Text style={textStyles.caption}>
+        Dashes mark your target.{excludedCount > 0 && ` Outlined: ${formatCount(excludedCount, 'day')} left out.`}
+      </Text>
+    </FigureCard>
+  );
+}

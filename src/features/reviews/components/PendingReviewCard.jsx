@@ -1,0 +1,45 @@
+import { formatCalendarDate, REVIEW_TIME } from '@plateline/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { Button, Card, LoadingIndicator, MessageCard } from '@/shared/components';
+import { useDeviceStatus } from '@/shared/hooks';
+import { useFirstReviewSunday } from '../hooks/useFirstReviewSunday';
+import { useReviewRequest } from '../hooks/useReviewRequest';
+
+/** Says why the due review is not on this phone: it is too early, or the request is offline, failed or running. */
+export function PendingReviewCard() {
+  const { isOnline } = useDeviceStatus();
+  const { data, isError, isFetching, refetch } = useReviewRequest();
+  const { firstSunday, isJournalNew } = useFirstReviewSunday();
+
+  if (isJournalNew || data?.review === null) {
+    return (
+      <MessageCard
+        icon={CalendarClock}
+        title={`Your first review comes on ${formatCalendarDate(firstSunday, 'EEEE d MMMM')}`}
+        message={`Log your food and weight until then, and at ${REVIEW_TIME} you’ll see your week and the one change that matters most.`}
+      />
+    );
+  }
+  if (!isOnline) {
+    const message = 'It will be prepared as soon as you’re back online.';
+    return <MessageCard icon={CloudOff} title="Your review is waiting" message={message} />;
+  }
+  if (isError && !isFetching) {
+    return (
+      <MessageCard
+        icon={CircleAlert}
+        title="Your review couldn’t be prepared"
+        message="Your journal is safe, and your targets stay as they are until it’s ready."
+      >
+        <Button variant="secondary" title="Try again" onPress={refetch} />
+      </MessageCard>
+    );
+  }
+  return (
+    <Card>
+      <LoadingIndicator message="Preparing your review" />
+    </Card>
+  );
+}

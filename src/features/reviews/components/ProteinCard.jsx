@@ -1,0 +1,19 @@
+import { formatNumber } from '@plateline/domain';
+import { ProgressBar } from '@/shared/components';
+import { colors } from '@/shared/theme';
+import { formatCount } from '../reviewLabels';
+import { FigureCard } from './FigureCard';
+
+export function ProteinCard({ protein: { dayCount, meanG, meanTargetG, percent } }) {
+  if (dayCount === 0) return <FigureCard title="Protein" summary="No fully logged days with known protein" />;
+
+  return (
+    <FigureCard
+      title="Protein"
+      pill={{ text: `${formatNumber(percent)}% of target`, color: colors.protein }}
+      summary={`${formatNumber(meanG)} of ${formatNumber(meanTargetG)} g on average over ${formatCount(dayCount, 'day')}`}
+    >
+      <ProgressBar label="Protein against target" ratio={percent / 100} color={colors.protein} />
+    </FigureCard>
+  );
+}

@@ -1,0 +1,52 @@
+import { formatMass } from '@plateline/domain';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from '@/shared/components';
+import { colors, spacing } from '@/shared/theme';
+import { formatCount, formatMassChange } from '../reviewLabels';
+import { FigureCard } from './FigureCard';
+import { FigureRow } from './FigureRow';
+import { Quantity } from './Quantity';
+
+// Keeps a negligible change from filling its bar.
+const MIN_SCALE_KG = 0.25;
+
+function getRateColor(kg, goalRateKg) {
+  return kg * goalRateKg < 0 ? colors.warning : colors.weight;
+}
+
+export function WeightCard({ weight: { trendKg, weightCount, weekChangeKg, windowRateKg, goalRateKg }, units }) {
+  if (trendKg === null) return <FigureCard title="Weight trend" summary="No recent weigh-ins" />;
+
+  const rates = [
+    { title: 'This week', kg: weekChangeKg, color: getRateColor(weekChangeKg, goalRateKg) },
+    { title: 'Recent weekly average', kg: windowRateKg, color: getRateColor(windowRateKg, goalRateKg) },
+    { title: 'Weekly goal', kg: goalRateKg, color: colors.textTertiary },
+  ].filter(({ kg }) => kg !== null);
+  const scaleKg = Math.max(MIN_SCALE_KG, ...rates.map(({ kg }) => Math.abs(kg)));
+
+  return (
+    <FigureCard
+      title="Weight trend"
+      pill={{ text: formatMass(trendKg, units, 1), color: colors.weight }}
+      summary={weightCount === 0 ? 'No weigh-ins this week' : `Weighed on ${formatCount(weightCount, 'day')}`}
+    >
+      {rates.map(({ title, kg, color }) => (
+        <View
+          key={title}
+          accessible
+          aria-label={`${title}: ${formatMassChange(kg, units)} ${units}`}
+          style={styles.rate}
+        >
+          <FigureRow title={title}>
+            <Quantity value={formatMassChange(kg, units)} unit={units} />
+          </FigureRow>
+          <ProgressBar label={title} ratio={Math.abs(kg) / scaleKg} color={color} />
+        </View>
+      ))}
+    </FigureCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  rate: { gap: spacing.xs },
+});

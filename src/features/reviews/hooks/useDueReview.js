@@ -1,0 +1,13 @@
+import { getDueWeekStart, toLocalDate, toLocalTime } from '@plateline/domain';
+import { useClockValue, useRecord } from '@/shared/hooks';
+
+export function getLocalDueWeekStart(now) {
+  return getDueWeekStart({ date: toLocalDate(now), time: toLocalTime(now) });
+}
+
+/** `{ weekStart, review, isLoading }` of the latest due review; `review` is null until it is on this phone. */
+export function useDueReview() {
+  const weekStart = useClockValue(getLocalDueWeekStart);
+  const { record: review, isLoading } = useRecord('reviews', weekStart);
+  return { weekStart, review, isLoading };
+}

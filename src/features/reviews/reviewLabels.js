@@ -1,0 +1,17 @@
+import { convertFromKg, formatCalendarDate, formatSignedNumber, shiftDate } from '@plateline/domain';
+
+/** "3 – 9 Jan", or "27 Dec – 2 Jan" across two months. */
+export function formatWeekRange(weekStart) {
+  const weekEnd = shiftDate(weekStart, 6);
+  const isWithinMonth = formatCalendarDate(weekStart, 'MM') === formatCalendarDate(weekEnd, 'MM');
+  return `${formatCalendarDate(weekStart, isWithinMonth ? 'd' : 'd MMM')} – ${formatCalendarDate(weekEnd)}`;
+}
+
+/** Signed, in `units`, and without the unit. */
+export function formatMassChange(kg, units) {
+  return formatSignedNumber(convertFromKg(kg, units), 2);
+}
+
+export function formatCount(count, noun) {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
