@@ -19,6 +19,9 @@ if (!dataDirectory) throw new Error('Expected DATA_DIRECTORY as the first argume
 const fdcClient = createDevFdcClient({ FOOD_CATALOG_DIRECTORY: path.join(dataDirectory, 'usda') });
 const querySets = [
   { filePath: path.join(dataDirectory, 'search/queries-model-labelled.jsonl'), isRequired: true },
+  { filePath: path.join(import.meta.dirname, 'queries/tuning-model-labelled.jsonl'), isRequired: true },
+  // Never change a rule for a miss in this set without replacing the set, or its rates stop being an estimate.
+  { filePath: path.join(import.meta.dirname, 'queries/held-out-model-labelled.jsonl'), isRequired: true },
   // This set accepts one of several equivalent records, so its rates are a lower bound.
   { filePath: path.join(dataDirectory, 'search/queries-ingredient-parser.jsonl'), isRequired: false },
 ];

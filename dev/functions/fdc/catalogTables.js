@@ -59,6 +59,7 @@ export const SURVEY_TABLE = `
 2707531 | Walnuts, excluding honey roasted | 730 | 14.56 | 10.91 | 69.74 | 1 nut = 2 | 1 cup = 120 | 1 package = 50 | 1 oz = 28.35 | typical = 28
 2707537 | Peanut butter | 598 | 22.21 | 22.31 | 51.36 | 1 tablespoon = 16 | 1 single serving = 45 | typical = 32
 2707590 | Chia seeds | 486 | 16.54 | 42.12 | 30.74 | 1 cup = 168 | typical = 9
+2707591 | Bread, NS as to major flour | 267 | 9.43 | 49.2 | 3.59 | 1 small or thin/very thin slice = 24 | 1 medium or regular slice = 28 | 1 large or thick slice = 43 | typical = 28
 2707592 | Bread, NS as to major flour, toasted | 293 | 10.36 | 54.07 | 3.94 | 1 small or thin/very thin slice = 22 | 1 medium or regular slice = 25 | 1 large or thick slice = 39 | typical = 25
 2707598 | Bread, white | 267 | 9.43 | 49.2 | 3.59 | 1 small or thin/very thin slice = 24 | 1 medium or regular slice = 28 | 1 large or thick slice = 43 | 1 cup = 40 | typical = 28
 2707599 | Bread, white, toasted | 293 | 10.36 | 54.07 | 3.94 | 1 small or thin/very thin slice = 22 | 1 medium or regular slice = 25 | 1 large or thick slice = 39 | 1 cup = 40 | typical = 25

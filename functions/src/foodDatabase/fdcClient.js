@@ -1,5 +1,7 @@
 import { parseBatchResponse, parseFoodResponse, parseSearchResponse } from './fdcParser.js';
 
+export const MAX_BATCH_SIZE = 20;
+
 const DEFAULT_BASE_URL = 'https://api.nal.usda.gov';
 const ENERGY_NUTRIENT_NUMBER = 208;
 
@@ -36,7 +38,7 @@ export function createFdcClient({ apiKey, baseUrl = DEFAULT_BASE_URL, fetch = gl
     getFood: (fdcId, signal) =>
       sendRequest(`food/${fdcId}`, { signal, parseBody: parseFoodResponse, allowsNotFound: true }),
 
-    // At most 20 `fdcIds`. Only the full format has portions; without the nutrient filter it is about 100 KB a food.
+    // Only the full format has portions; without the nutrient filter it is about 100 KB a food.
     getPortions: (fdcIds, signal) =>
       sendRequest('foods', {
         body: { fdcIds, format: 'full', nutrients: [ENERGY_NUTRIENT_NUMBER] },

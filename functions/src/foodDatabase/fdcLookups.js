@@ -1,7 +1,7 @@
-import { listBarcodeVariants } from '@plateline/domain';
-import { orderBy, unionBy } from 'es-toolkit';
+import { listBarcodeVariants, MAX_PORTION_COUNT } from '@plateline/domain';
+import { orderBy, unionBy, uniq } from 'es-toolkit';
 import { DATA_TYPES } from './dataTypes.js';
-import { FdcError } from './fdcClient.js';
+import { FdcError, MAX_BATCH_SIZE } from './fdcClient.js';
 import { buildFdcQuery, listKeywords } from './keywords.js';
 import { rankHits } from './ranking.js';
 
@@ -12,22 +12,34 @@ const GENERIC_CRITERIA = { dataType: [DATA_TYPES.foundation, DATA_TYPES.srLegacy
 const BRANDED_CRITERIA = { dataType: [DATA_TYPES.branded], pageSize: 25 };
 const DATA_TYPES_WITHOUT_PORTIONS = [DATA_TYPES.foundation, DATA_TYPES.srLegacy];
 
+function listFdcIdsWithoutPortions(matches) {
+  // Each result's own record comes before any duplicate, so that the batch limit drops only duplicates.
+  const records = uniq([...matches.map((match) => match.record), ...matches.flatMap((match) => match.records)]);
+  return records
+    .filter(({ dataType }) => DATA_TYPES_WITHOUT_PORTIONS.includes(dataType))
+    .map(({ fdcId }) => fdcId)
+    .slice(0, MAX_BATCH_SIZE);
+}
+
+/** A food also takes the portions of its duplicates: a Survey banana has one size, and the SR Legacy one has five. */
+function mergePortions({ food, records }, portionsByFdcId) {
+  const fetchedPortions = records.flatMap(({ fdcId }) => portionsByFdcId.get(fdcId) ?? []);
+  return {
+    ...food,
+    portions: unionBy(food.portions, fetchedPortions, ({ label }) => label).slice(0, MAX_PORTION_COUNT),
+  };
+}
+
 /** Adds the portions that search hits lack, in one request. If that fails, the foods can still be logged by weight. */
-async function addPortions(fdcClient, hits, signal) {
-  const fdcIds = hits
-    .filter(({ record }) => DATA_TYPES_WITHOUT_PORTIONS.includes(record.dataType))
-    .map(({ record }) => record.fdcId);
+async function addPortions(fdcClient, matches, signal) {
+  const fdcIds = listFdcIdsWithoutPortions(matches);
   try {
     const portionsByFdcId = fdcIds.length > 0 ? await fdcClient.getPortions(fdcIds, signal) : new Map();
-    const foods = hits.map(({ food, record }) => ({
-      ...food,
-      portions: portionsByFdcId.get(record.fdcId) ?? food.portions,
-    }));
-    return { foods, isComplete: true };
+    return { foods: matches.map((match) => mergePortions(match, portionsByFdcId)), isComplete: true };
   } catch (error) {
     if (!(error instanceof FdcError)) throw error;
     console.warn(error.message);
-    return { foods: hits.map(({ food }) => food), isComplete: false };
+    return { foods: matches.map(({ food }) => food), isComplete: false };
   }
 }
 

@@ -3,11 +3,22 @@ import { compact, isSubset, upperFirst } from 'es-toolkit';
 
 // NFS is "not further specified" and NS is "not specified".
 const UNSPECIFIED_PATTERN = /,? \(?(NFS|NS as to [^,]*(, \w+,? or \w+)?)\)?/g;
-const BOILERPLATE_PATTERN =
-  / ?\((includes|may )[^)]*\)+|, (broilers? or fryers|all (commercial )?(varieties|grades|classes|types|areas)|mixed species|year round average|(composite of|trimmed to|excluding) [^,]*|not fortified|with(out)? added vitamin [^,]*)/gi;
+const REMARK_PATTERN = / ?\((includes|may )[^)]*\)+/gi;
+const SAMPLING_PHRASES = [
+  'all (commercial )?(areas|classes|grades|types|varieties)',
+  'broilers? or fryers',
+  'excluding [^,]*',
+  'mixed species',
+  'not fortified',
+  'trimmed to [^,]*',
+  'with(out)? added vitamin [^,]*',
+  'year round average',
+];
+const SAMPLING_PATTERN = new RegExp(`, (${SAMPLING_PHRASES.join('|')})`, 'gi');
+const VENUE_PATTERN = /restaurant or fast food|fast food (\/|or) restaurant/;
 // A group name that precedes a name complete in itself, as in "Crustaceans, shrimp", but not "Fish, smoked".
 const GROUP_PREFIX_PATTERN =
-  /^(alcoholic beverages?|beverages|cereals|crustaceans|fish|game meat|leavening agents|mollusks|nuts|seeds|snacks|spices), (?!(raw|\w+ed|stick|white|mixed)(,|$))/i;
+  /^(alcoholic beverages?|beverages|cereals|crustaceans|fish|game meat|leavening agents|mollusks|nuts|seeds|snacks|spices), (?!(raw|\w+ed|stick|white|mixed|noodles|tofu|ready-to-eat)(,|$))/i;
 const COMPANY_SUFFIX_PATTERN = /[ -]\(?\d{8,}\)?$|,? (inc|llc|ltd|corp|corporation)\.?$/gi;
 
 export function isUnspecified(description) {
@@ -16,11 +27,19 @@ export function isUnspecified(description) {
 
 /** `description` without the USDA remarks that do not tell one food from another. */
 export function removeBoilerplate(description) {
-  return description.replace(UNSPECIFIED_PATTERN, '').replace(BOILERPLATE_PATTERN, '');
+  return description
+    .replace(UNSPECIFIED_PATTERN, '')
+    .replace(REMARK_PATTERN, '')
+    .replace(SAMPLING_PATTERN, '')
+    .replace(VENUE_PATTERN, 'restaurant');
 }
 
 function truncateName(text) {
-  return text.replace(/\s+/g, ' ').trim().slice(0, MAX_NAME_LENGTH);
+  return text
+    .replace(/\s+/g, ' ')
+    .trim()
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(/\b[, ]+$/, '');
 }
 
 /** Converts text in capitals to title case. Mixed case is the maker's own and stays. */
@@ -28,7 +47,7 @@ function formatCase(text) {
   if (text !== text.toUpperCase()) return text;
   return text
     .toLowerCase()
-    .replace(/[\p{L}\d'’]+/gu, (word) => (/^(and|in|of|or|with|oz)$/.test(word) ? word : upperFirst(word)))
+    .replace(/[\p{L}\d'’]+/gu, (word) => (/^(and|for|from|in|of|or|with|oz)$/.test(word) ? word : upperFirst(word)))
     .replace(/\bBbq\b/g, 'BBQ');
 }
 

@@ -22,10 +22,11 @@ function listRawPortions({ foodMeasures, foodPortions }) {
   ].filter(({ grams }) => grams > 0 && grams <= LIMITS.grams.max);
 }
 
+/** Shortens '1 medium (7" long)' to '1 medium', and '1 medium or regular slice' to '1 medium slice'. */
 function formatLabel(rawLabel) {
   return rawLabel
-    .replace(/ ?\((NFS|[^)]*("|NLEA|approx|yield)[^)]*|[^)]{25,})\)|,? (NFS|NS as to .*|any size)/g, '')
-    .replace(/NLEA serving|serving NLEA|RACC/, 'serving')
+    .replace(/ ?\((NFS|[^)]*("|NLEA|approx|yield)[^)]*|[^)]{25,})(\)|$)|,? (NFS|NS as to .*|any size)/g, '')
+    .replace(/NLEA serving|serving NLEA|RACC/i, 'serving')
     .replace(/(small|medium|large) or (thin\/very thin|thin|regular|thick)/, '$1')
     .replace(/^1 ([\d.]+ (?:fl )?oz|100 calorie) (.+)/, '1 $2 ($1)')
     .replace(/\s+/g, ' ')

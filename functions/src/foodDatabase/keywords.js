@@ -25,6 +25,14 @@ const SYNONYM_GROUPS = [
 ];
 const SYNONYMS_BY_WORD = new Map(SYNONYM_GROUPS.flatMap((group) => group.map((word) => [word, group])));
 
+// These are written both as one word and as two.
+const COMPOUND_WORDS = new Map(
+  ['hot dog', 'ice cream', 'kiwi fruit', 'low fat', 'milk shake', 'sour dough', 'soy milk'].map((phrase) => [
+    phrase.replace(' ', ''),
+    phrase.split(' '),
+  ]),
+);
+
 function listSynonyms(word) {
   return SYNONYMS_BY_WORD.get(word) ?? [word];
 }
@@ -32,7 +40,7 @@ function listSynonyms(word) {
 /** The tokens by which a query and a description are compared. */
 export function listKeywords(text) {
   const tokens = tokenizeFoodText(text).filter((token) => !STOP_WORDS.has(token));
-  return uniq(tokens.map((token) => listSynonyms(token)[0]));
+  return uniq(tokens.flatMap((token) => COMPOUND_WORDS.get(token) ?? listSynonyms(token)[0]));
 }
 
 /**

@@ -1,12 +1,13 @@
-import { sum, sumBy } from 'es-toolkit';
+import { sum, sumBy, windowed } from 'es-toolkit';
 import { DATA_TYPES } from './dataTypes.js';
 import { isUnspecified } from './foodNames.js';
-import { GROUP_WORDS, MINOR_WORDS, OPTIONAL_WORDS, PLAIN_WORDS, UNUSUAL_WORDS } from './rankingWords.js';
+import { GROUP_WORDS, MINOR_WORDS, OPTIONAL_WORDS, PART_WORDS, PLAIN_WORDS, UNUSUAL_WORDS } from './rankingWords.js';
 
 // For a word of the description that is not in the query.
 const EXTRA_WORD_PENALTIES = { plain: 0.05, minor: 0.3, qualifier: 1, variety: 1.5, branded: 2, otherFood: 3 };
 // For a keyword that is not in the description.
 const MISSING_KEYWORD_PENALTIES = { optional: 1.5, alias: 1.5, modifier: 4, head: 6 };
+const REVERSED_PHRASE_PENALTY = 3;
 // Survey foods have the most everyday names and portions.
 const DATA_TYPE_PENALTIES = { [DATA_TYPES.srLegacy]: 0.25, [DATA_TYPES.foundation]: 0.3, [DATA_TYPES.branded]: 2 };
 
@@ -20,7 +21,8 @@ function classifyExtraWord({ segment, index, isFirstSegment, keywords }) {
   // The last noun names the food: "Green peas" are peas, and "Pea soup" is not.
   if (isFirstSegment && index < lastKeywordIndex) return 'variety';
   if (MINOR_WORDS.has(word)) return 'minor';
-  return isFirstSegment ? 'otherFood' : 'qualifier';
+  if (lastKeywordIndex === -1 || index < lastKeywordIndex) return 'qualifier';
+  return PART_WORDS.has(word) ? 'minor' : 'otherFood';
 }
 
 function calculateExtraPenalty({ record, segments, isBranded }, { keywords, getWordShare }) {
@@ -30,7 +32,7 @@ function calculateExtraPenalty({ record, segments, isBranded }, { keywords, getW
       if (isBranded) return EXTRA_WORD_PENALTIES.branded;
       const wordClass = classifyExtraWord({ segment, index, isFirstSegment: segmentIndex === 0, keywords });
       // A word that most matches share is implied by the query, as "bread" is by "toast".
-      return EXTRA_WORD_PENALTIES[wordClass] * (1 - getWordShare(word));
+      return EXTRA_WORD_PENALTIES[wordClass] * (1 - getWordShare(word)) ** 2;
     }),
   );
   const penalty = sum(wordPenalties) + (DATA_TYPE_PENALTIES[record.dataType] ?? 0);
@@ -47,7 +49,14 @@ function calculateMissingPenalty({ words, aliasWords }, { keywords, requiredKeyw
   });
 }
 
+/** True for "Chocolate milk" when the query is "milk chocolate". The order of segments is free. */
+function hasReversedPhrase({ segments }, { keywords }) {
+  const reversedPairs = windowed(keywords, 2).map(([first, second]) => `${second} ${first}`);
+  return segments.some((segment) => windowed(segment, 2).some((pair) => reversedPairs.includes(pair.join(' '))));
+}
+
 /** How far a candidate's description is from the query. 0 is an exact match. */
 export function calculatePenalty(candidate, query) {
-  return calculateExtraPenalty(candidate, query) + calculateMissingPenalty(candidate, query);
+  const orderPenalty = hasReversedPhrase(candidate, query) ? REVERSED_PHRASE_PENALTY : 0;
+  return calculateExtraPenalty(candidate, query) + calculateMissingPenalty(candidate, query) + orderPenalty;
 }

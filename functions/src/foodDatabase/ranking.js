@@ -1,18 +1,17 @@
-import { intersection, isSubset, memoize, partition, sortBy, uniqBy } from 'es-toolkit';
+import { groupBy, intersection, isSubset, memoize, partition, sortBy } from 'es-toolkit';
 import { DATA_TYPES } from './dataTypes.js';
 import { removeBoilerplate } from './foodNames.js';
 import { listKeywords } from './keywords.js';
 import { calculatePenalty } from './penalties.js';
 import { OPTIONAL_WORDS } from './rankingWords.js';
 
-// The portions of all generic results must fit one batch request of 20 ids.
 const MAX_GENERIC_COUNT = 15;
 const MAX_BRANDED_COUNT = 10;
 const MIN_PARTIAL_COVERAGE = 0.5;
 
 const NEGATION_WORDS = ['no', 'not', 'without'];
 const NEGATED_PHRASE_PATTERN = /\bno added [^,]*|\b(no|not|without) [^,]*/gi;
-const SEGMENT_SEPARATOR_PATTERN = /[,(]| (?:for|from|in) /;
+const SEGMENT_SEPARATOR_PATTERN = /[,(]| (?:for|from|in|or) /;
 
 /** Adds the words of a hit, and `coverage`: the share of `requiredKeywords` that it has. */
 function createCandidate({ food, record }, requiredKeywords) {
@@ -38,7 +37,13 @@ function getTier({ isBranded, isBrandNamed, coverage }) {
 
 /** Equal for foods that a user could not tell apart, such as "Banana, raw" and "Bananas, raw". */
 function getDisplayKey({ food }) {
-  return `${listKeywords(food.name).sort()}/${food.brand}`;
+  return `${listKeywords(food.name.replace('raw, fresh', 'raw')).sort()}/${food.brand}`;
+}
+
+/** Keeps the first match of each display key. Its `records` lists its own record, then those of its duplicates. */
+function mergeDuplicates(matches) {
+  const groups = Object.values(groupBy(matches, getDisplayKey));
+  return groups.map((group) => ({ ...group[0], records: group.map(({ record }) => record) }));
 }
 
 /**
@@ -62,7 +67,7 @@ export function rankHits(hits, keywords) {
   );
   const getPenalty = memoize((candidate) => calculatePenalty(candidate, { keywords, requiredKeywords, getWordShare }));
   const sortMatches = (matches) => sortBy(matches, [getTier, getPenalty, ({ food }) => food.name.length]);
-  const selectBest = (matches, count) => uniqBy(sortMatches(matches), getDisplayKey).slice(0, count);
+  const selectBest = (matches, count) => mergeDuplicates(sortMatches(matches)).slice(0, count);
 
   return sortMatches([
     ...selectBest(genericMatches, MAX_GENERIC_COUNT),

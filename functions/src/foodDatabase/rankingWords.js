@@ -11,8 +11,11 @@ export const GROUP_WORDS = createKeywordSet(`
 // These describe a food as it usually is.
 export const PLAIN_WORDS = createKeywordSet('100 brewed fluid fresh not only plain raw regular ripe whole without');
 
-// These name a usual part, colour or state of a food: "Ginger root" is ginger, whereas "Ginger ale" is not.
-export const MINOR_WORDS = createKeywordSet('black breast cooked eaten green hot leaf meat red root white');
+// These name a usual cut, colour or state of a food.
+export const MINOR_WORDS = createKeywordSet('black breast cooked eaten green hot leaf meat red white');
+
+// After a food's name, these leave it the same food: "Ginger root" is ginger, whereas "Ginger ale" is not.
+export const PART_WORDS = createKeywordSet('beans fruit nuts root');
 
 // These describe a form that people name when they mean it.
 export const UNUSUAL_WORDS = createKeywordSet(`
