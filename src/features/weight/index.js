@@ -1,4 +1,6 @@
-export const weightScreens = {};
-export function DayWeightRow() {
-  return null;
-}
+import { WeighInsScreen } from './screens/WeighInsScreen';
+
+export { DayWeightRow } from './components/DayWeightRow';
+export { WeighInSheet } from './components/WeighInSheet';
+
+export const weightScreens = { WeighIns: WeighInsScreen };

@@ -1,0 +1,44 @@
+import { formatMass, sortWeighIns } from '@plateline/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Weight from 'lucide-react-native/icons/weight';
+import { useState } from 'react';
+import { IconButton, ListRow } from '@/shared/components';
+import { useProfile, useRecords } from '@/shared/hooks';
+import { colors } from '@/shared/theme';
+import { WeighInSheet } from './WeighInSheet';
+
+/** Logs the first weigh-in of `date`. After that it shows and edits the latest one, and offers to add another. */
+export function DayWeightRow({ date }) {
+  const { units } = useProfile();
+  const { records } = useRecords('weighIns', { from: date, to: date });
+  const [sheetProps, setSheetProps] = useState(null);
+  const weighIn = sortWeighIns(records).at(-1);
+  const handleAdd = () => setSheetProps({ date });
+
+  return (
+    <>
+      {weighIn ? (
+        <ListRow
+          icon={Weight}
+          title="Weight"
+          subtitle={records.length > 1 && `Last of ${records.length}`}
+          value={formatMass(weighIn.kg, units)}
+          label={`Weight, ${formatMass(weighIn.kg, units)}`}
+          accessory={
+            <IconButton
+              variant="plain"
+              icon={Plus}
+              color={colors.textSecondary}
+              label="Log another weight"
+              onPress={handleAdd}
+            />
+          }
+          onPress={() => setSheetProps({ weighIn })}
+        />
+      ) : (
+        <ListRow icon={Weight} title="Log weight" onPress={handleAdd} />
+      )}
+      {sheetProps && <WeighInSheet {...sheetProps} onClose={() => setSheetProps(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  CONFIRMATION_WINDOW_DAYS,
+  convertFromKg,
+  createMassInputSchema,
+  findConflictingWeighIn,
+  formatInputNumber,
+  formatMass,
+  LIMITS,
+  MEDIAN_RADIUS_DAYS,
+  shiftDate,
+  timeInputSchema,
+  toLocalTime,
+} from '@plateline/domain';
+import { pickBy } from 'es-toolkit';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { z } from 'zod';
+import { useJournalWrite, useProfile, useSchemaForm } from '@/shared/hooks';
+import { useJournal, useServices } from '@/shared/state';
+import { useErrorBoundary } from 'react-error-boundary';
+
+function createFormSchema(units) {
+  const kg = createMassInputSchema({ label: 'Weight', rangeKg: LIMITS.weightKg, units });
+  return z.object({ kg, date: z.string(), time: timeInputSchema });
+}
+
+async function findConflict(journal, { id, kg, date }) {
+  // Whether a weigh-in is accepted depends on those within MEDIAN_RADIUS_DAYS of it.
+  const weighIns = await journal.listRecords('weighIns', {
+    from: shiftDate(date, -CONFIRMATION_WINDOW_DAYS - MEDIAN_RADIUS_DAYS),
+    to: shiftDate(date, MEDIAN_RADIUS_DAYS),
+  });
+  return findConflictingWeighIn({ kg, date, weighIns: weighIns.filter((other) => other.id !== id) });
+}
+
+/**
+ * Edits `weighIn`, or without one creates a weigh-in on `date`. `confirmation` is `{ kg, conflictingWeighIn, confirm }`
+ * while a weight that is far from the last accepted one waits for the user's answer.
+ */
+export function useWeighInForm({ weighIn, date, onDone }) {
+  const journal = useJournal();
+  const { clock } = useServices();
+  const { units } = useProfile();
+  const write = useJournalWrite();
+  const { showBoundary } = useErrorBoundary();
+  const [confirmation, setConfirmation] = useState(null);
+  const defaultValues = weighIn
+    ? { kg: formatInputNumber(convertFromKg(weighIn.kg, units)), date: weighIn.date, time: weighIn.time }
+    : { kg: '', date, time: toLocalTime(clock.now()) };
+
+  async function writeFields(fields, verb) {
+    const undoMessage = `${verb} ${formatMass(fields.kg ?? weighIn.kg, units)}`;
+    if (await write([{ collection: 'weighIns', fields }], { undoMessage })) onDone();
+  }
+
+  async function saveValues(values, texts) {
+    // Only edited fields are written, so the rounded text never replaces the stored weight.
+    const changedValues = weighIn ? pickBy(values, (_, name) => texts[name].trim() !== defaultValues[name]) : values;
+    if (Object.keys(changedValues).length === 0) return onDone();
+
+    const baseFields = weighIn ? { id: weighIn.id } : { source: 'app', healthSampleId: null };
+    const confirm = () => writeFields({ ...baseFields, ...changedValues }, weighIn ? 'Saved' : 'Logged');
+    const conflictingWeighIn = changedValues.kg && (await findConflict(journal, { ...baseFields, ...values }));
+    if (!conflictingWeighIn) return confirm();
+
+    Keyboard.dismiss();
+    return setConfirmation({ kg: values.kg, conflictingWeighIn, confirm });
+  }
+
+  const { control, submit } = useSchemaForm({
+    schema: createFormSchema(units),
+    defaultValues,
+    onSubmit: (values, texts) => saveValues(values, texts).catch(showBoundary),
+  });
+
+  return {
+    control,
+    submit,
+    confirmation,
+    cancelConfirmation: () => setConfirmation(null),
+    deleteWeighIn: () => writeFields({ id: weighIn.id, deleted: true }, 'Deleted'),
+  };
+}
