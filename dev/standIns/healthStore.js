@@ -15,6 +15,7 @@ export function createFakeHealthStore({ controls }) {
 
   return {
     name: 'Health',
+    permissionPath: 'Apps › Plateline',
     getPermission,
     requestPermission: getPermission,
     openSettings: async () => {},

@@ -1,3 +1,5 @@
+import { min } from 'date-fns/min';
+import { keyBy } from 'es-toolkit';
 import { toLocalDate, toLocalInstant, toLocalTime } from '../calendar/dates.js';
 import { LIMITS } from '../limits.js';
 
@@ -14,14 +16,17 @@ export function needsHealthExport({ previous, record }) {
   return EXPORTED_FIELDS.some((field) => previous[field] !== record[field]);
 }
 
-/** The store keeps one sample per `weighInId`, that of the highest `version`, so a repeated write adds nothing. */
-export function createHealthSample({ id, updatedAt, kg, date, time }) {
-  return { weighInId: id, version: Date.parse(updatedAt), kg, instant: toLocalInstant(date, time) };
+/**
+ * The store keeps one sample per `weighInId`, that of the highest `version`, so a repeated write adds nothing.
+ * `instant` is at most `now`, because Health Connect rejects a sample in the future.
+ */
+export function createHealthSample({ id, updatedAt, kg, date, time }, now) {
+  return { weighInId: id, version: Date.parse(updatedAt), kg, instant: min([toLocalInstant(date, time), now]) };
 }
 
-/** Returns the weigh-in fields of each sample whose `kg` is within the stored range. */
+/** Returns the weigh-in fields of each sample whose `kg` is storable. Of samples that share an id, the last wins. */
 export function createImportedWeighIns(samples) {
-  return samples
+  return Object.values(keyBy(samples, ({ id }) => id))
     .filter(({ kg }) => kg >= LIMITS.weightKg.min && kg <= LIMITS.weightKg.max)
     .map(({ id, kg, instant }) => ({
       id: `health-${id}`,

@@ -1,5 +1,3 @@
+export { HealthBanner } from './components/HealthBanner';
 export { HealthSyncRow } from './components/HealthSyncRow';
-export function useHealthSync() {}
-export function HealthBanner() {
-  return null;
-}
+export { useHealthSync } from './hooks/useHealthSync';

@@ -1,17 +1,34 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { SwitchRow } from '@/shared/components';
-import { useJournalWrite, useProfile } from '@/shared/hooks';
+import { useProfile } from '@/shared/hooks';
 import { useServices } from '@/shared/state';
+import { useHealthStatus } from '../hooks/useHealthStatus';
+import { useSetHealthSync } from '../hooks/useSetHealthSync';
+import { HealthBanner } from './HealthBanner';
 
 export function HealthSyncRow() {
   const { healthStore } = useServices();
-  const { id, healthSync } = useProfile();
-  const write = useJournalWrite();
+  const { healthSync } = useProfile();
+  const { requestSync } = useHealthStatus();
+  const setHealthSync = useSetHealthSync();
 
   async function handleChange(isEnabled) {
-    await write([{ collection: 'profile', fields: { id, healthSync: isEnabled } }]);
-    if (isEnabled) await healthStore.requestPermission();
+    await setHealthSync(isEnabled);
+    if (!isEnabled) return;
+    await healthStore.requestPermission();
+    requestSync();
   }
 
-  return <SwitchRow icon={HeartPulse} title="Health sync" value={healthSync} onChange={handleChange} />;
+  return (
+    <>
+      <SwitchRow
+        icon={HeartPulse}
+        title="Health sync"
+        subtitle={`Weigh-ins to and from ${healthStore.name}`}
+        value={healthSync}
+        onChange={handleChange}
+      />
+      <HealthBanner />
+    </>
+  );
 }
