@@ -25,7 +25,7 @@ function listRequirements({ today, historyDayCount, fullyLoggedDayCount, weightC
 }
 
 /** The change from the last point on or before `fromDate` (else the first point) to the latest point. */
-export function measureTrendChange(trendPoints, fromDate) {
+function measureTrendChange(trendPoints, fromDate) {
   if (trendPoints.length === 0) return { startPoint: null, endPoint: null, trendChangeKg: null, elapsedDayCount: null };
 
   const startPoint = trendPoints.findLast(({ date }) => date <= fromDate) ?? trendPoints[0];

@@ -2,4 +2,5 @@ export * from './adaptiveTargets.js';
 export * from './dailyIntakes.js';
 export * from './dataStatus.js';
 export * from './expenditure.js';
+export * from './intakeSeries.js';
 export * from './targetsHistory.js';

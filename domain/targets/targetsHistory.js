@@ -9,3 +9,9 @@ export function findTargetsForDate(targetsHistory, date) {
   }
   return current ?? first;
 }
+
+/** The part of `targetsHistory` that `findTargetsForDate` needs for dates from `fromDate` on. */
+export function selectTargetsFrom(targetsHistory, fromDate) {
+  const initialTargets = findTargetsForDate(targetsHistory, fromDate);
+  return targetsHistory.filter(({ effectiveFrom }) => effectiveFrom >= initialTargets.effectiveFrom);
+}

@@ -1,3 +1,4 @@
 export * from './healthSamples.js';
 export * from './outliers.js';
 export * from './trend.js';
+export * from './weightSeries.js';

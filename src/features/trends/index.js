@@ -1,5 +1,1 @@
-import { Screen } from '@/shared/components';
-
-export function TrendsScreen() {
-  return <Screen title="Trends" />;
-}
+export { TrendsScreen } from './screens/TrendsScreen';

@@ -1,6 +1,7 @@
 import {
   ESTIMATE_WINDOW_DAYS,
   estimateExpenditure,
+  selectTargetsFrom,
   shiftDate,
   summarizeDailyIntakes,
   TREND_WINDOW_DAYS,
@@ -9,22 +10,26 @@ import { useMemo } from 'react';
 import { useToday } from './useClockValue';
 import { useRecords } from './useRecords';
 
-/** Today's estimate with its inputs. It is recomputed whenever one of them changes. */
+/**
+ * Today's estimate with its inputs. `dailyIntakes` and `targetsHistory` cover the dates from `fromDate` on. The result
+ * keeps its identity until an input changes.
+ */
 export function useExpenditureEstimate() {
   const today = useToday();
-  const intakeRange = { from: shiftDate(today, -ESTIMATE_WINDOW_DAYS), to: today };
+  const fromDate = shiftDate(today, -ESTIMATE_WINDOW_DAYS);
   const results = [
-    useRecords('foodEntries', intakeRange),
-    useRecords('dayStatuses', intakeRange),
+    useRecords('foodEntries', { from: fromDate, to: today }),
+    useRecords('dayStatuses', { from: fromDate, to: today }),
     useRecords('targets'),
     useRecords('weighIns', { from: shiftDate(today, -TREND_WINDOW_DAYS), to: today }),
   ];
-  const [entries, dayStatuses, targetsHistory, weighIns] = results.map(({ records }) => records);
+  const [entries, dayStatuses, allTargets, weighIns] = results.map(({ records }) => records);
+  const isLoading = results.some((result) => result.isLoading);
 
-  const derived = useMemo(() => {
+  return useMemo(() => {
+    const targetsHistory = selectTargetsFrom(allTargets, fromDate);
     const dailyIntakes = summarizeDailyIntakes({ entries, dayStatuses, targetsHistory });
-    return { dailyIntakes, estimate: estimateExpenditure({ today, dailyIntakes, weighIns }) };
-  }, [today, entries, dayStatuses, targetsHistory, weighIns]);
-
-  return { ...derived, today, weighIns, targetsHistory, isLoading: results.some(({ isLoading }) => isLoading) };
+    const estimate = estimateExpenditure({ today, dailyIntakes, weighIns });
+    return { estimate, dailyIntakes, weighIns, targetsHistory, fromDate, today, isLoading };
+  }, [entries, dayStatuses, allTargets, weighIns, fromDate, today, isLoading]);
 }

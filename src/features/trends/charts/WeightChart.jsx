@@ -1,0 +1,97 @@
+import { convertFromKg, formatCalendarDate, formatMass, formatNumber } from '@plateline/domain';
+import { clamp, partition } from 'es-toolkit';
+import { Circle, G, Path, Text } from 'react-native-svg';
+import { colors } from '@/shared/theme';
+import { LineChartFrame } from './ChartFrame';
+
+const AXIS_MARGIN_KG = 0.2;
+const MAX_SPARSE_DAY_COUNT = 31;
+const WEIGH_IN_ITEM = { label: 'Weigh-in', symbol: 'hollowPoint', color: colors.textSecondary };
+const TREND_ITEM = { label: 'Trend', symbol: 'line', color: colors.weight };
+const OUTLIER_ITEM = { label: 'Outlier, ignored', symbol: 'diamond', color: colors.warning };
+const SERIES = [
+  { yKey: 'weight', strokeWidth: 0, dot: true },
+  { yKey: 'trend', color: TREND_ITEM.color, strokeWidth: 2.5, dot: false },
+];
+
+function WeighInDot({ x, y, outlierLabel, isDense, typography }) {
+  if (!outlierLabel) {
+    const radius = isDense ? 1.75 : 3;
+    return <Circle cx={x} cy={y} r={radius} fill="none" stroke={WEIGH_IN_ITEM.color} strokeWidth={radius / 2} />;
+  }
+  return (
+    <G fill={OUTLIER_ITEM.color}>
+      <Path d={`M${x} ${y - 5}l5 5-5 5-5-5z`} />
+      <Text x={x} y={y - 7} textAnchor="middle" fontFamily={typography.fontFamily} fontSize={typography.axisLabelSize}>
+        {outlierLabel}
+      </Text>
+    </G>
+  );
+}
+
+function getAxisRange(weightsKg, units) {
+  return [
+    Math.floor(convertFromKg(Math.min(...weightsKg) - AXIS_MARGIN_KG, units)),
+    Math.ceil(convertFromKg(Math.max(...weightsKg) + AXIS_MARGIN_KG, units)),
+  ];
+}
+
+/**
+ * One row per weigh-in, and one for a date without any. An outlier is clamped to `axisRange`, so that it cannot flatten
+ * the scale, and is labelled with its real value.
+ */
+function createRows(day, { units, axisRange }) {
+  const dayRow = { ...day, trend: day.trendKg && convertFromKg(day.trendKg, units), weight: null };
+  if (day.weighIns.length === 0) return [dayRow];
+
+  return day.weighIns.map(({ kg, isOutlier }) => {
+    const weight = convertFromKg(kg, units);
+    return { ...dayRow, weight: clamp(weight, ...axisRange), outlierLabel: isOutlier ? formatNumber(weight, 1) : null };
+  });
+}
+
+function describeDay({ weighIns, trendKg }, units) {
+  const weights = weighIns.map(({ kg, isOutlier }) => `${formatMass(kg, units)}${isOutlier ? ' (outlier)' : ''}`);
+  const phrases = trendKg ? [...weights, `trend ${formatMass(trendKg, units, 1)}`] : weights;
+  return phrases.join(', ') || 'no weigh-in';
+}
+
+/** Reads out the first and the last weighed day, and every day with an outlier. */
+function describeChart(weighedDays, units) {
+  const sentences = weighedDays
+    .filter(
+      ({ weighIns }, index) =>
+        index === 0 || index === weighedDays.length - 1 || weighIns.some(({ isOutlier }) => isOutlier),
+    )
+    .map((day) => `${formatCalendarDate(day.date)}: ${describeDay(day, units)}.`);
+  return ['Weight chart.', ...sentences].join(' ');
+}
+
+/** `days` is the result of `listWeightDays`, with at least one weigh-in. */
+export function WeightChart({ days, units }) {
+  const weighedDays = days.filter(({ weighIns }) => weighIns.length > 0);
+  const [outliers, accepted] = partition(
+    weighedDays.flatMap(({ weighIns }) => weighIns),
+    ({ isOutlier }) => isOutlier,
+  );
+  const plottedWeightsKg = (accepted.length > 0 ? accepted : outliers).map(({ kg }) => kg);
+  const axisRange = getAxisRange([...plottedWeightsKg, ...days.flatMap(({ trendKg }) => trendKg ?? [])], units);
+
+  const isDense = days.length > MAX_SPARSE_DAY_COUNT;
+  const renderDot = ({ x, y, point, theme }) => (
+    <WeighInDot x={x} y={y} outlierLabel={point.raw.outlierLabel} isDense={isDense} typography={theme.typography} />
+  );
+
+  return (
+    <LineChartFrame
+      connectNulls
+      rows={days.flatMap((day) => createRows(day, { units, axisRange }))}
+      series={SERIES}
+      renderDot={renderDot}
+      yDomain={axisRange}
+      description={describeChart(weighedDays, units)}
+      describeRow={(row) => describeDay(row, units)}
+      legendItems={[WEIGH_IN_ITEM, TREND_ITEM, ...(outliers.length > 0 ? [OUTLIER_ITEM] : [])]}
+    />
+  );
+}

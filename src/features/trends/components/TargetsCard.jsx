@@ -1,0 +1,89 @@
+import {
+  calculateAdaptiveTargets,
+  describeDataStatus,
+  findTargetsForDate,
+  formatCalendarDate,
+  formatNumber,
+} from '@plateline/domain';
+import { useState } from 'react';
+import { Text } from 'react-native';
+import { Button, Card, ProgressBar } from '@/shared/components';
+import { useProfile } from '@/shared/hooks';
+import { colors, textStyles } from '@/shared/theme';
+import { EstimateSheet } from './EstimateSheet';
+import { FigureTile, FigureTileRow } from './FigureTile';
+
+function describeTargetsOrigin({ mode, effectiveFrom }) {
+  return mode === 'provisional' ? 'Provisional' : `Since ${formatCalendarDate(effectiveFrom)}`;
+}
+
+function listFigures({ kcal, proteinG }, { kcalColor, proteinColor } = {}) {
+  return [
+    { value: formatNumber(kcal), unit: 'kcal', color: kcalColor },
+    { value: formatNumber(proteinG), unit: 'g protein', color: proteinColor },
+  ];
+}
+
+function CollectingStatus({ estimate }) {
+  const ratios = estimate.missingRequirements.map(({ count, requiredCount }) => count / requiredCount);
+
+  return (
+    <>
+      <Text style={textStyles.secondaryStrong}>{describeDataStatus(estimate)}</Text>
+      <ProgressBar label="Data collected" ratio={Math.min(...ratios)} />
+      <Text style={textStyles.secondary}>Keep logging meals and weigh-ins. Your current targets hold meanwhile.</Text>
+    </>
+  );
+}
+
+function ReadyStatus({ estimate }) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Text style={textStyles.secondary}>
+        {describeDataStatus(estimate)}. Each Sunday’s review moves your targets towards the adaptive ones.
+      </Text>
+      <Button isCompact variant="secondary" title="How this is worked out" onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <EstimateSheet estimate={estimate} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+export function TargetsCard({ estimate, targetsHistory, today }) {
+  const profile = useProfile();
+  const currentTargets = findTargetsForDate(targetsHistory, today);
+  const nextTargets = targetsHistory.find((targets) => targets.effectiveFrom > currentTargets.effectiveFrom);
+  const hasEstimate = estimate.tdeeKcal !== null;
+
+  return (
+    <Card>
+      <Text role="heading" style={textStyles.heading}>
+        Daily targets
+      </Text>
+      <FigureTileRow>
+        {currentTargets && (
+          <FigureTile
+            title="Current"
+            figures={listFigures(currentTargets, { kcalColor: colors.accent, proteinColor: colors.protein })}
+            note={describeTargetsOrigin(currentTargets)}
+          />
+        )}
+        <FigureTile
+          title="Adaptive"
+          figures={hasEstimate ? listFigures(calculateAdaptiveTargets(estimate, profile)) : []}
+          note={
+            hasEstimate ? 'As of today' : 'Worked out from your own intake and weight trend, once there is enough data'
+          }
+        />
+      </FigureTileRow>
+      {nextTargets && (
+        <Text style={textStyles.secondaryStrong}>
+          From {formatCalendarDate(nextTargets.effectiveFrom, 'EEEE')}: {formatNumber(nextTargets.kcal)} kcal and{' '}
+          {formatNumber(nextTargets.proteinG)} g protein
+        </Text>
+      )}
+      {hasEstimate ? <ReadyStatus estimate={estimate} /> : <CollectingStatus estimate={estimate} />}
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { listIntakeDays } from '@plateline/domain';
+import { useNavigation } from '@react-navigation/native';
+import Bot from 'lucide-react-native/icons/bot';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Settings from 'lucide-react-native/icons/settings';
+import Weight from 'lucide-react-native/icons/weight';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { IconButton, ListRow, LoadingIndicator, Screen } from '@/shared/components';
+import { useExpenditureEstimate } from '@/shared/hooks';
+import { layoutStyles } from '@/shared/theme';
+import { CaloriesCard } from '../components/CaloriesCard';
+import { EnergyBalanceCard } from '../components/EnergyBalanceCard';
+import { TargetsCard } from '../components/TargetsCard';
+import { WeightCard } from '../components/WeightCard';
+import { useFocusedValue } from '../hooks/useFocusedValue';
+
+const LINKS = [
+  { routeName: 'WeighIns', icon: Weight, title: 'Weigh-ins' },
+  { routeName: 'Reviews', icon: CalendarCheck, title: 'Weekly reviews' },
+  { routeName: 'Agents', icon: Bot, title: 'Connect agent' },
+];
+
+const TrendCards = memo(function TrendCards({ estimate, dailyIntakes, weighIns, targetsHistory, fromDate, today }) {
+  const intakeDays = listIntakeDays({ dailyIntakes, targetsHistory, fromDate, today });
+
+  return (
+    <>
+      <TargetsCard estimate={estimate} targetsHistory={targetsHistory} today={today} />
+      <WeightCard weighIns={weighIns} trendPoints={estimate.trendPoints} today={today} />
+      <EnergyBalanceCard estimate={estimate} days={intakeDays.filter(({ date }) => date < today)} />
+      <CaloriesCard days={intakeDays.filter(({ date }) => date > fromDate)} />
+    </>
+  );
+});
+
+export function TrendsScreen() {
+  const navigation = useNavigation();
+  // The tab stays mounted, and a log on another tab must not redraw its charts.
+  const { isLoading, ...cardProps } = useFocusedValue(useExpenditureEstimate());
+
+  return (
+    <Screen
+      title="Trends"
+      actions={<IconButton icon={Settings} label="Settings" onPress={() => navigation.navigate('Settings')} />}
+    >
+      {isLoading ? <LoadingIndicator /> : <TrendCards {...cardProps} />}
+      <View style={layoutStyles.stack}>
+        {LINKS.map(({ routeName, ...rowProps }) => (
+          <ListRow key={routeName} {...rowProps} onPress={() => navigation.navigate(routeName)} />
+        ))}
+      </View>
+    </Screen>
+  );
+}
