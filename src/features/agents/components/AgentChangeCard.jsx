@@ -1,0 +1,50 @@
+import { toLocalTime } from '@plateline/domain';
+import Check from 'lucide-react-native/icons/check';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { StyleSheet, Text, View } from 'react-native';
+import { Banner, Button, Card, Pill } from '@/shared/components';
+import { colors, layoutStyles, sizes, spacing, textStyles } from '@/shared/theme';
+import { useAgentChange } from '../hooks/useAgentChange';
+
+export function AgentChangeCard({ change }) {
+  const { title, items, isUndone, isUndoing, notice, undoChange } = useAgentChange(change);
+  const time = toLocalTime(new Date(change.createdAt));
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <View style={layoutStyles.fill}>
+          <Text style={[textStyles.heading, isUndone && styles.undoneText]}>{title}</Text>
+          <Text style={textStyles.numberSmall}>{time}</Text>
+        </View>
+        {isUndone ? (
+          <Pill icon={Check} text="Undone" style={styles.pill} />
+        ) : (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Undo2}
+            title="Undo"
+            label={`Undo: ${title} at ${time}`}
+            isBusy={isUndoing}
+            onPress={undoChange}
+          />
+        )}
+      </View>
+      {notice && !isUndone && <Banner tone="warning" message={notice} />}
+      {items.map(({ id, name, detail }) => (
+        <View key={id} style={styles.item}>
+          <Text style={[textStyles.secondaryStrong, isUndone && styles.undoneText]}>{name}</Text>
+          <Text style={textStyles.secondary}>{detail}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { ...layoutStyles.row, minHeight: sizes.touchTarget },
+  pill: { alignSelf: 'center' },
+  item: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+  undoneText: { color: colors.textSecondary, textDecorationLine: 'line-through' },
+});

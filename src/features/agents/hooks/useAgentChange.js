@@ -1,0 +1,42 @@
+import { describeAgentChange, getSubjectWrites, isAgentChangeUndone, undoAgentChange } from '@plateline/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useProfile, useRecords } from '@/shared/hooks';
+import { useJournal, useServices } from '@/shared/state';
+
+function getUndoNotice({ revertedCount, changedCount, isInUse }) {
+  if (isInUse) return 'Not undone: this food has been logged since.';
+  if (changedCount === 0) return null;
+  if (revertedCount === 0) return `Not undone: ${changedCount === 1 ? 'this has' : 'these have'} changed since.`;
+  return `Undid ${revertedCount} and skipped ${changedCount} that ${changedCount === 1 ? 'has' : 'have'} changed since.`;
+}
+
+/** One AgentChange in words, with its undo. `notice` says what the last undo skipped, or that it failed. */
+export function useAgentChange(change) {
+  const journal = useJournal();
+  const { haptics } = useServices();
+  const { units } = useProfile();
+  const { records: exercises } = useRecords('exercises');
+  const { collection, writes } = getSubjectWrites(change);
+  const { records, isLoading } = useRecords(collection, { ids: writes.map(({ after }) => after.id) });
+
+  const {
+    mutate,
+    data: outcome,
+    isPending,
+    isError,
+  } = useMutation({
+    mutationFn: () => undoAgentChange(change, journal),
+    onSuccess({ revertedCount }) {
+      if (revertedCount > 0) haptics.confirmAction();
+    },
+    onError: (error) => console.warn('Undo of an agent change failed', error),
+  });
+
+  return {
+    ...describeAgentChange(change, { units, exercises }),
+    isUndone: !isLoading && isAgentChangeUndone(change, records),
+    isUndoing: isPending,
+    notice: isError ? 'That couldn’t be undone. Please try again.' : outcome && getUndoNotice(outcome),
+    undoChange: () => mutate(),
+  };
+}
