@@ -1,8 +1,9 @@
 import { compact, uniqBy, zip } from 'es-toolkit';
 import { formatCalendarDate } from '../calendar/index.js';
 import { formatAmount } from '../nutrition/index.js';
+import { formatLoad, formatNounCount } from '../training/index.js';
 import { formatMass, formatNumber } from '../units/index.js';
-import { getSubjectWrites, isLiveRecord } from './subjectWrites.js';
+import { getSubjectWrites } from './subjectWrites.js';
 
 // `listFacts` returns the same facts in the same order for every record, so two versions compare by index.
 const DESCRIBERS = {
@@ -24,7 +25,7 @@ const DESCRIBERS = {
   setLogs: {
     noun: 'set',
     getName: ({ exerciseId }, { exercises }) => exercises.find(({ id }) => id === exerciseId)?.name ?? 'Exercise',
-    listFacts: ({ reps, loadKg }, { units }) => [reps === 1 ? '1 rep' : `${reps} reps`, formatMass(loadKg, units)],
+    listFacts: ({ reps, loadKg }, { units }) => [formatNounCount(reps, 'rep'), formatLoad(loadKg, units)],
   },
   dayStatuses: {
     noun: 'day',
@@ -43,7 +44,7 @@ const DEFAULT_VERBS = { created: 'Logged', updated: 'Changed', deleted: 'Deleted
 
 function getOperation({ before, after }) {
   if (after.deleted) return 'deleted';
-  return isLiveRecord(before) ? 'updated' : 'created';
+  return before ? 'updated' : 'created';
 }
 
 function describeWrite(write, { getName, listFacts }, context) {
@@ -70,7 +71,8 @@ export function describeAgentChange(change, { units, exercises }) {
   const verbs = { ...DEFAULT_VERBS, ...describer.verbs };
   const verb = change.tool === 'copy_entries' ? 'Copied' : verbs[getOperation(writes[0])];
   return {
-    title: writes.length === 1 ? `${verb} a ${describer.noun}` : `${verb} ${writes.length} ${describer.noun}s`,
+    title:
+      writes.length === 1 ? `${verb} a ${describer.noun}` : `${verb} ${formatNounCount(writes.length, describer.noun)}`,
     items: collection === 'setLogs' ? uniqBy(items, ({ detail }) => detail) : items,
   };
 }

@@ -2,10 +2,6 @@
 
 const SUBJECT_COLLECTIONS = ['foodEntries', 'weighIns', 'setLogs', 'dayStatuses', 'foods'];
 
-export function isLiveRecord(record) {
-  return Boolean(record) && !record.deleted;
-}
-
 /**
  * The writes that the agent asked for, all of one `collection`. The change's other writes only support them, such as
  * the session opened for a set.

@@ -1,12 +1,12 @@
 import { isEqual, omit } from 'es-toolkit';
 import { shiftDate } from '../calendar/index.js';
-import { getSubjectWrites, isLiveRecord } from './subjectWrites.js';
+import { getSubjectWrites } from './subjectWrites.js';
 
 // The app saves `healthSampleId` by itself after exporting a weigh-in, so it is not an edit by the user.
 const BOOKKEEPING_FIELDS = ['createdAt', 'updatedAt', 'writerId', 'healthSampleId'];
 
 function getContent(record) {
-  return isLiveRecord(record) ? omit(record, BOOKKEEPING_FIELDS) : null;
+  return record && !record.deleted ? omit(record, BOOKKEEPING_FIELDS) : null;
 }
 
 // Comparing content instead of `updatedAt` lets successive changes to one record be undone in reverse order.
@@ -24,30 +24,33 @@ export function isAgentChangeUndone(change, records) {
   return getSubjectWrites(change).writes.every((write) => isWriteReverted(write, records));
 }
 
-// By collection: resolves to whether any live record refers to the given one.
+// By collection: resolves to whether a live record depends on what the write added.
 const REFERENCE_CHECKS = {
-  async foods({ id }, listRecords) {
-    return (await listRecords('foodEntries')).some(({ foodId }) => foodId === id);
+  async foods({ after: food }, listRecords) {
+    return (await listRecords('foodEntries')).some(({ foodId }) => foodId === food.id);
   },
-  async sessions({ id, date }, listRecords) {
+  async sessions({ before, after: session }, listRecords) {
     // Sets are indexed by UTC date, which can precede the session's date.
-    return (await listRecords('setLogs', { from: shiftDate(date, -1) })).some(({ sessionId }) => sessionId === id);
+    const setLogs = await listRecords('setLogs', { from: shiftDate(session.date, -1) });
+    // An update only adds a program day's prescriptions, on which sets of other exercises do not depend.
+    const isPrescribed = (setLog) => session.prescriptions.some(({ exerciseId }) => exerciseId === setLog.exerciseId);
+    return setLogs.some((setLog) => setLog.sessionId === session.id && (before === null || isPrescribed(setLog)));
   },
-  async exercises({ id }, listRecords) {
+  async exercises({ after: exercise }, listRecords) {
     const references = [
       ...(await listRecords('programs')).flatMap(({ days }) => days).flatMap(({ exercises }) => exercises),
       ...(await listRecords('sessions')).flatMap(({ prescriptions }) => prescriptions),
       ...(await listRecords('setLogs')),
     ];
-    return references.some(({ exerciseId }) => exerciseId === id);
+    return references.some(({ exerciseId }) => exerciseId === exercise.id);
   },
 };
 
 // A session can refer to an exercise, so it is reverted first.
 const SUPPORTING_COLLECTIONS = ['sessions', 'exercises'];
 
-async function isCreatedRecordInUse({ collection, before, after }, listRecords) {
-  return !isLiveRecord(before) && collection in REFERENCE_CHECKS && REFERENCE_CHECKS[collection](after, listRecords);
+async function isWriteInUse(write, listRecords) {
+  return write.collection in REFERENCE_CHECKS && REFERENCE_CHECKS[write.collection](write, listRecords);
 }
 
 function createInverseChange({ collection, before, after }) {
@@ -66,7 +69,7 @@ function createInverseChange({ collection, before, after }) {
  */
 export async function undoAgentChange(change, { listRecords, writeRecords }) {
   const { collection, writes } = getSubjectWrites(change);
-  const inUseFlags = await Promise.all(writes.map((write) => isCreatedRecordInUse(write, listRecords)));
+  const inUseFlags = await Promise.all(writes.map((write) => isWriteInUse(write, listRecords)));
   if (inUseFlags.includes(true)) return { revertedCount: 0, changedCount: 0, isInUse: true };
 
   const { records: writtenRecords } = await writeRecords(writes.map(createInverseChange));
@@ -80,6 +83,6 @@ export async function undoAgentChange(change, { listRecords, writeRecords }) {
 async function revertSupportingWrites(change, { listRecords, writeRecords }) {
   const writes = SUPPORTING_COLLECTIONS.flatMap((name) => change.records.filter((write) => write.collection === name));
   for (const write of writes) {
-    if (!(await isCreatedRecordInUse(write, listRecords))) await writeRecords([createInverseChange(write)]);
+    if (!(await isWriteInUse(write, listRecords))) await writeRecords([createInverseChange(write)]);
   }
 }

@@ -112,10 +112,30 @@ describe('a created food', () => {
   });
 });
 
+const buildSet = (fields) =>
+  buildRecord({ sessionId: 'session', exerciseId: 'dip', setIndex: 0, reps: 5, loadKg: 0, doneAt: NOW, ...fields });
+const session = buildRecord({ id: 'session', programDayId: null, date: TODAY, state: 'active', prescriptions: [] });
+const dipPrescription = { exerciseId: 'dip', sets: 3, reps: 5, loadKg: 0, incrementKg: 0, restSec: 90 };
+
+test.each([
+  { laterExerciseId: 'dip', programDayId: 'push' },
+  { laterExerciseId: 'curl', programDayId: null },
+])(
+  'leaves programDayId $programDayId on a session with a remaining $laterExerciseId set',
+  async ({ laterExerciseId, programDayId }) => {
+    const change = await applyChange(
+      buildUpdate('sessions', session, { programDayId: 'push', prescriptions: [dipPrescription] }),
+      buildCreation('setLogs', buildSet()),
+    );
+    await writeRecord('setLogs', buildSet({ exerciseId: laterExerciseId }));
+
+    await undoAgentChange(change, journal);
+
+    expect(await journal.listRecords('sessions')).toMatchObject([{ programDayId }]);
+  },
+);
+
 describe('the session and exercise created for a set', () => {
-  const buildSet = (fields) =>
-    buildRecord({ sessionId: 'session', exerciseId: 'dip', setIndex: 0, reps: 5, loadKg: 0, doneAt: NOW, ...fields });
-  const session = buildRecord({ id: 'session', programDayId: null, date: TODAY, state: 'active', prescriptions: [] });
   let change;
 
   beforeEach(async () => {
@@ -151,7 +171,7 @@ describe('the session and exercise created for a set', () => {
   });
 
   test('keep the exercise when a program refers to it', async () => {
-    const dip = { exerciseId: 'dip', sets: 3, reps: 5, loadKg: 0, incrementKg: 0, restSec: 90, loadUpdatedAt: NOW };
+    const dip = { ...dipPrescription, loadUpdatedAt: NOW };
     await writeRecord('programs', { name: 'Push', active: true, days: [{ id: 'day', order: 0, exercises: [dip] }] });
 
     expect(await listIdsAfterUndo()).toEqual(['dip']);
