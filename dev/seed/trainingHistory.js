@@ -10,15 +10,11 @@ import {
   toLocalInstant,
 } from '@plateline/domain';
 import { range } from 'es-toolkit';
+import { createSeedRecord } from './seedRecord.js';
 
 const TRAINING_WEEKDAYS = [1, 3, 5];
 const SET_DURATION_SEC = 40;
 const BAD_DAY_PROBABILITY = 0.08;
-
-function createRecord(id, fields, instant) {
-  const createdAt = instant.toISOString();
-  return { id, ...fields, createdAt, updatedAt: createdAt, writerId: 'seed', deleted: false };
-}
 
 // Strength starts at 1.4 times the starting load and levels off at 2.8 times, so loads stall, drop and rebuild.
 function getCapacityKg(startingLoadKg, trainedDayCount) {
@@ -44,7 +40,7 @@ function generateSetLogs({ session, day, trainedDayCount, random }) {
         setIndex,
         now,
       });
-      return createRecord(`${session.id}-${slotIndex}-${setIndex}`, fields, now);
+      return createSeedRecord(`${session.id}-${slotIndex}-${setIndex}`, fields, now);
     });
   });
 }
@@ -58,7 +54,7 @@ export function generateTrainingHistory({ dates, random, units }) {
   let dayCount = 0;
   const createId = () => `program-day-${++dayCount}`;
   const starter = createStarterProgram({ starter: STARTER_PROGRAMS.pushPullLegs, units, now: startedAt, createId });
-  const program = createRecord('program-push-pull-legs', starter.program, startedAt);
+  const program = createSeedRecord('program-push-pull-legs', starter.program, startedAt);
   const sessions = [];
   const setLogsPerSession = [];
 
@@ -73,7 +69,7 @@ export function generateTrainingHistory({ dates, random, units }) {
       now,
     });
     const fields = { ...createSessionFields({ workout, date, today: date }), state: 'done' };
-    const session = createRecord(`session-${date}`, fields, now);
+    const session = createSeedRecord(`session-${date}`, fields, now);
     const trainedDayCount = countDaysBetween(dates[0], date);
     sessions.push(session);
     setLogsPerSession.push(generateSetLogs({ session, day: workout.day, trainedDayCount, random }));
@@ -81,7 +77,7 @@ export function generateTrainingHistory({ dates, random, units }) {
 
   return {
     programs: [program],
-    exercises: starter.exercises.map(({ id, name }) => createRecord(id, { name }, startedAt)),
+    exercises: starter.exercises.map(({ id, name }) => createSeedRecord(id, { name }, startedAt)),
     sessions,
     setLogs: setLogsPerSession.flat(),
   };

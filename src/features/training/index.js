@@ -1,8 +1,16 @@
-import { Screen } from '@/shared/components';
+import { AddExerciseScreen } from './screens/AddExerciseScreen';
+import { ProgramEditorScreen } from './screens/ProgramEditorScreen';
+import { ProgramsScreen } from './screens/ProgramsScreen';
+import { SessionHistoryScreen } from './screens/SessionHistoryScreen';
+import { SessionScreen } from './screens/SessionScreen';
 
 export { useRestNotificationTaps } from './hooks/useRestNotification';
+export { TrainingScreen } from './screens/TrainingScreen';
 
-export function TrainingScreen() {
-  return <Screen title="Training" />;
-}
-export const trainingScreens = {};
+export const trainingScreens = {
+  Session: SessionScreen,
+  AddExercise: AddExerciseScreen,
+  SessionHistory: SessionHistoryScreen,
+  Programs: ProgramsScreen,
+  ProgramEditor: ProgramEditorScreen,
+};

@@ -1,0 +1,72 @@
+import { formatLoad, formatNounCount, getExerciseName, getProgramDayName } from '@plateline/domain';
+import { sumBy } from 'es-toolkit';
+import { StyleSheet, Text, View } from 'react-native';
+import { Card, Pill, Touchable } from '@/shared/components';
+import { layoutStyles, spacing, textStyles } from '@/shared/theme';
+import { DayNumber, getDayColor } from './DayNumber';
+
+function PrescriptionRow({ name, prescription: { sets, reps, loadKg }, units }) {
+  const load = formatLoad(loadKg, units);
+
+  return (
+    <View accessible aria-label={`${name}, ${sets} × ${reps}, ${load}`} style={styles.prescription}>
+      <Text style={styles.exerciseName}>{name}</Text>
+      <Text style={textStyles.numberSmall}>
+        {sets}×{reps} <Text style={textStyles.number}>{load}</Text>
+      </Text>
+    </View>
+  );
+}
+
+/** `workout` is the day's plan while the day is selected, and null otherwise. */
+export function ProgramDayCard({ day, dayIndex, status, workout, training, onPress }) {
+  const color = getDayColor(dayIndex);
+  const name = getProgramDayName(day);
+  const setCount = sumBy(day.exercises, ({ sets }) => sets);
+
+  return (
+    <Card tint={color} style={[styles.card, workout && { borderColor: color }]}>
+      <Touchable
+        label={status ? `${name}, ${status}` : name}
+        aria-expanded={Boolean(workout)}
+        style={styles.header}
+        onPress={onPress}
+      >
+        <DayNumber dayIndex={dayIndex} />
+        <View style={layoutStyles.fill}>
+          <View style={styles.titleRow}>
+            <Text style={styles.title}>{name}</Text>
+            {status && <Pill text={status} color={color} />}
+          </View>
+          <Text style={textStyles.secondary}>
+            {formatNounCount(day.exercises.length, 'exercise')} · {formatNounCount(setCount, 'set')}
+          </Text>
+        </View>
+      </Touchable>
+      {workout && (
+        <View style={styles.prescriptions}>
+          {workout.exercises.map(({ prescription }, slotIndex) => (
+            <PrescriptionRow
+              key={slotIndex}
+              name={getExerciseName(training.exercises, prescription.exerciseId)}
+              prescription={prescription}
+              units={training.units}
+            />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const wrappingRow = { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm };
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  header: { ...layoutStyles.row, gap: spacing.md, padding: spacing.md },
+  titleRow: wrappingRow,
+  title: { ...textStyles.heading, flexShrink: 1 },
+  prescriptions: { gap: spacing.sm, padding: spacing.md, paddingTop: 0 },
+  prescription: { ...wrappingRow, alignItems: 'baseline' },
+  exerciseName: { ...textStyles.body, flexShrink: 1 },
+});

@@ -1,0 +1,58 @@
+import { getExerciseName, listSessionExercises } from '@plateline/domain';
+import { useDeviceValue, useJournalWrite } from '@/shared/hooks';
+import { createFinishChange, listSessionDeletionChanges } from '../journalChanges';
+import { useRestControls } from './useRestControls';
+import { useSetLogger } from './useSetLogger';
+
+// A load chosen for an exercise's remaining sets stays on the phone: a session's prescriptions never change.
+function useLoadOverrides(sessionId) {
+  const [stored, setStored] = useDeviceValue('sessionLoadOverrides');
+  const loadKgByExerciseId = stored?.sessionId === sessionId ? stored.loadKgByExerciseId : {};
+  const overrideLoad = (exerciseId, loadKg) =>
+    setStored({ sessionId, loadKgByExerciseId: { ...loadKgByExerciseId, [exerciseId]: loadKg } });
+  return { loadKgByExerciseId, overrideLoad };
+}
+
+/** The named exercises of `session` and the actions on it. Each action resolves to whether it was saved. */
+export function useSessionEditor({ session, setLogs, training }) {
+  const write = useJournalWrite();
+  const logSet = useSetLogger({ session, setLogs });
+  const { stopRest } = useRestControls(session.id);
+  const { loadKgByExerciseId, overrideLoad } = useLoadOverrides(session.id);
+
+  const exercises = listSessionExercises(session, setLogs).map((exercise) => ({
+    ...exercise,
+    name: getExerciseName(training.exercises, exercise.exerciseId),
+    rows: exercise.rows.map((row) =>
+      row.set ? row : { ...row, loadKg: loadKgByExerciseId[exercise.exerciseId] ?? row.loadKg },
+    ),
+  }));
+
+  async function writeAndStopRest(changes, options) {
+    const isSaved = Boolean(await write(changes, options));
+    if (isSaved) stopRest();
+    return isSaved;
+  }
+
+  async function saveSet(exercise, row, { appliesToRemainingSets = false } = {}) {
+    const { set, reps, loadKg } = row;
+    if (appliesToRemainingSets) overrideLoad(exercise.exerciseId, loadKg);
+    if (!set) return Boolean(await logSet(exercise, row));
+    return Boolean(await write([{ collection: 'setLogs', fields: { id: set.id, reps, loadKg } }]));
+  }
+
+  function toggleSet(exercise, row) {
+    if (!row.set) return saveSet(exercise, row);
+    const undoMessage = `Removed set ${row.setNumber} of ${exercise.name}`;
+    return writeAndStopRest([{ collection: 'setLogs', fields: { id: row.set.id, deleted: true } }], { undoMessage });
+  }
+
+  return {
+    exercises,
+    saveSet,
+    toggleSet,
+    finishSession: () => writeAndStopRest([createFinishChange(session, setLogs)]),
+    deleteSession: () =>
+      writeAndStopRest(listSessionDeletionChanges(session, setLogs), { undoMessage: 'Workout deleted' }),
+  };
+}

@@ -1,0 +1,42 @@
+import {
+  createSessionFields,
+  findNextProgramDay,
+  findOpenSession,
+  listProgramDays,
+  planWorkout,
+} from '@plateline/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useJournalWrite } from '@/shared/hooks';
+import { createFinishChange } from '../journalChanges';
+import { useRestControls } from './useRestControls';
+
+/** `workout` is the plan of the selected day. It is null when the open session is selected or there is no day. */
+export function useWorkoutChoice(training) {
+  const navigation = useNavigation();
+  const write = useJournalWrite();
+  const [selectedDayId, selectDay] = useState(null);
+  const openSession = findOpenSession(training);
+  const { stopRest } = useRestControls(openSession?.id);
+
+  const days = listProgramDays(training.program);
+  const nextDay = openSession?.programDayId ? null : findNextProgramDay(training);
+  const selectedDay =
+    days.find(({ id }) => id === selectedDayId && id !== openSession?.programDayId) ?? (openSession ? null : nextDay);
+  const workout = selectedDay && planWorkout(training, selectedDay);
+
+  /** Finishes the open session, if there is one, in the same write. */
+  async function startWorkout() {
+    const { today, setLogs } = training;
+    const records = await write([
+      { collection: 'sessions', fields: createSessionFields({ workout, date: today, today }) },
+      ...(openSession ? [createFinishChange(openSession, setLogs)] : []),
+    ]);
+    if (!records) return;
+    stopRest();
+    selectDay(null);
+    navigation.navigate('Session', { sessionId: records[0].id });
+  }
+
+  return { days, nextDay, openSession, workout, selectDay, startWorkout };
+}

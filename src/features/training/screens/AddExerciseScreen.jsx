@@ -1,0 +1,83 @@
+import {
+  createExtraSetRow,
+  findLastExerciseResult,
+  formatDayLabel,
+  formatSets,
+  listSessionExercises,
+  parseSetText,
+} from '@plateline/domain';
+import { useState } from 'react';
+import { DetailScreen } from '@/shared/components';
+import { ExercisePicker } from '../components/ExercisePicker';
+import { SetSheet } from '../components/SetSheet';
+import { useSession } from '../hooks/useSession';
+import { useSetLogger } from '../hooks/useSetLogger';
+import { useTraining } from '../hooks/useTraining';
+import { createExerciseChange } from '../journalChanges';
+import { UnavailableRecordScreen } from './UnavailableRecordScreen';
+
+/** Logs a set of any exercise in the session `sessionId`, or else in a new session without a program. */
+export function AddExerciseScreen({ navigation, route }) {
+  const { session, setLogs, isLoading } = useSession(route.params?.sessionId);
+  const training = useTraining();
+  const logSet = useSetLogger({ session, setLogs });
+  const [text, setText] = useState('');
+  const [pick, setPick] = useState(null);
+  if (isLoading || !training) return <UnavailableRecordScreen title="Add exercise" isLoading />;
+
+  const { exercises, units, today } = training;
+  const typedSet = parseSetText(text, units);
+
+  function getSubtitle({ id, isSaved }) {
+    if (typedSet.reps !== null) return formatSets([typedSet], units);
+    const lastResult = isSaved && findLastExerciseResult(training, id);
+    return lastResult && `${formatDayLabel(lastResult.date, today)}: ${formatSets(lastResult.sets, units)}`;
+  }
+
+  function handlePick(option) {
+    const sessionExercises = session ? listSessionExercises(session, setLogs) : [];
+    const exercise = sessionExercises.find(({ exerciseId }) => exerciseId === option.id) ?? {
+      exerciseId: option.id,
+      prescription: null,
+      rows: [],
+    };
+    const lastSet = findLastExerciseResult(training, option.id)?.sets.at(-1);
+    const row = {
+      ...createExtraSetRow(exercise.rows),
+      loadKg: typedSet.loadKg ?? lastSet?.loadKg ?? null,
+      reps: typedSet.reps ?? lastSet?.reps ?? null,
+    };
+    setPick({ option, exercise, row });
+  }
+
+  async function handleSave(row) {
+    const sessionId = await logSet(pick.exercise, row, [createExerciseChange(pick.option)]);
+    if (!sessionId) return;
+    setPick(null);
+    // `popTo` replaces this screen when the stack has no Session screen.
+    navigation.popTo('Session', { sessionId });
+  }
+
+  return (
+    <DetailScreen title="Add exercise">
+      <ExercisePicker
+        text={text}
+        name={typedSet.name}
+        hint="You can type the load and reps too: bench 60x8"
+        getSubtitle={getSubtitle}
+        exercises={exercises}
+        onChangeText={setText}
+        onPick={handlePick}
+      />
+      {pick && (
+        <SetSheet
+          exerciseName={pick.option.name}
+          row={pick.row}
+          units={units}
+          onSave={handleSave}
+          onClose={() => setPick(null)}
+        />
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Button, ConfirmSheet, ListRow, LoadingIndicator, Screen, Section, SyncBanner } from '@/shared/components';
+import { ProgramSection } from '../components/ProgramSection';
+import { RestCard } from '../components/RestCard';
+import { SessionOverviewCard } from '../components/SessionOverviewCard';
+import { TrainingWeekCard } from '../components/TrainingWeekCard';
+import { useTraining } from '../hooks/useTraining';
+import { useWorkoutChoice } from '../hooks/useWorkoutChoice';
+
+const RECENT_SESSION_COUNT = 3;
+
+function TrainingOverview({ training }) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const [isConfirmingStart, setIsConfirmingStart] = useState(false);
+  const choice = useWorkoutChoice(training);
+  const { openSession, workout, startWorkout } = choice;
+  const recentSessions = training.sessions.slice(0, RECENT_SESSION_COUNT).filter((session) => session !== openSession);
+  const unplannedAction = { title: 'Train without a program', onPress: () => navigation.navigate('AddExercise') };
+
+  function getPrimaryAction() {
+    if (workout)
+      return { title: `Start ${workout.name}`, onPress: openSession ? () => setIsConfirmingStart(true) : startWorkout };
+    if (!openSession) return unplannedAction;
+    return { title: 'Resume workout', onPress: () => navigation.navigate('Session', { sessionId: openSession.id }) };
+  }
+
+  async function handleConfirmStart() {
+    await startWorkout();
+    setIsConfirmingStart(false);
+  }
+
+  const renderSession = (session) => (
+    <SessionOverviewCard key={session.id} session={session} setLogs={training.setLogs} training={training} />
+  );
+  const renderLink = (title, routeName) => (
+    <Button isCompact variant="quiet" title={title} onPress={() => navigation.navigate(routeName)} />
+  );
+  const footer = (
+    <>
+      {openSession && isFocused && <RestCard sessionId={openSession.id} />}
+      <Button {...getPrimaryAction()} />
+    </>
+  );
+
+  return (
+    <Screen title="Training" actions={renderLink('Programs', 'Programs')} footer={footer}>
+      <SyncBanner />
+      <TrainingWeekCard today={training.today} />
+      {openSession && <Section title="Current workout">{renderSession(openSession)}</Section>}
+      <ProgramSection training={training} choice={choice} />
+      {workout && !openSession && <ListRow icon={Plus} {...unplannedAction} />}
+      {recentSessions.length > 0 && (
+        <Section title="Recent" accessory={renderLink('All workouts', 'SessionHistory')}>
+          {recentSessions.map(renderSession)}
+        </Section>
+      )}
+      {isConfirmingStart && (
+        <ConfirmSheet
+          title="Finish your current workout?"
+          message="Starting another workout finishes the one in progress. The sets you logged are kept."
+          confirmLabel="Finish and start"
+          onConfirm={handleConfirmStart}
+          onClose={() => setIsConfirmingStart(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function TrainingScreen() {
+  const training = useTraining();
+  if (training) return <TrainingOverview training={training} />;
+
+  return (
+    <Screen title="Training">
+      <LoadingIndicator />
+    </Screen>
+  );
+}
