@@ -16,8 +16,8 @@ const NUTRIENT_IDS = {
   fatG: [1004, 1085],
 };
 
-const optionalText = z.string().trim().catch('');
-const optionalNumber = z.number().nullable().catch(null);
+const optionalText = z.string().trim().default('').catch('');
+const optionalNumber = z.number().nullable().default(null).catch(null);
 const createListSchema = (shape) => z.array(z.object(shape)).catch([]);
 
 // A search hit and a detail record name their nutrients and portions differently. This schema accepts both.

@@ -1,0 +1,97 @@
+import { buildFood } from '../../test/support/builders.js';
+import { findPortion, getDefaultAmount } from './portions.js';
+
+function buildFoodWithPortions(gramsByLabel, fields) {
+  return buildFood({ portions: Object.entries(gramsByLabel).map(([label, grams]) => ({ label, grams })), ...fields });
+}
+
+describe('getDefaultAmount', () => {
+  test('prefers the amount last used', () => {
+    expect(getDefaultAmount(buildFood({ servingG: 30 }), { grams: 55, portion: null })).toEqual({
+      grams: 55,
+      portion: null,
+    });
+  });
+
+  test('prefers the label serving to a household portion', () => {
+    const food = buildFoodWithPortions({ '1 cup': 81 }, { servingG: 30 });
+
+    expect(getDefaultAmount(food)).toEqual({ grams: 30, portion: { label: '1 serving', grams: 30 } });
+  });
+
+  test('takes the first portion of a food without a label serving', () => {
+    const food = buildFoodWithPortions({ '1 large': 50, '1 small': 38 });
+
+    expect(getDefaultAmount(food)).toEqual({ grams: 50, portion: { label: '1 large', grams: 50 } });
+  });
+
+  test('takes 100 g of a food without portions', () => {
+    expect(getDefaultAmount(buildFood())).toEqual({ grams: 100, portion: null });
+  });
+
+  test('raises a serving under 1 g to the smallest amount that can be logged', () => {
+    expect(getDefaultAmount(buildFood({ servingG: 0.25 }))).toEqual({ grams: 1, portion: null });
+  });
+});
+
+describe('findPortion with a unit', () => {
+  test.each([
+    ['Cups', { '1 tbsp': 21, '1 cup, cooked': 158 }, '1 cup, cooked'],
+    ['tbsp', { '1 cup': 320, '1 tablespoon': 20 }, '1 tablespoon'],
+    ['teaspoons', { '1 tsp': 4 }, '1 tsp'],
+    ['large', { '1 extra large': 56, '1 large': 50 }, '1 large'],
+    ['slice', { '1 small slice': 24, '1 medium slice': 28 }, '1 medium slice'],
+    ['large slices', { '1 medium slice': 28, '1 large slice': 43 }, '1 large slice'],
+  ])('reads %j', (unitText, gramsByLabel, expectedLabel) => {
+    expect(findPortion(buildFoodWithPortions(gramsByLabel), unitText).label).toBe(expectedLabel);
+  });
+
+  test.each([
+    [{ '1/2 cup (4 fl oz)': 120 }, 'cup', { label: '1 cup', grams: 240 }],
+    [{ '1 1/4 cup': 50 }, 'cup', { label: '1 cup', grams: 40 }],
+    [{ '3 pieces': 30 }, 'piece', { label: '1 piece', grams: 10 }],
+    [{ '100 ml (counted as 100 g)': 100 }, 'ml', { label: '1 ml', grams: 1 }],
+  ])('scales %j to one unit', (gramsByLabel, unitText, expected) => {
+    expect(findPortion(buildFoodWithPortions(gramsByLabel), unitText)).toEqual(expected);
+  });
+
+  test.each([
+    ['tbsp', { '1 cup': 81 }],
+    ['slice', { '1 cup slices': 110 }],
+    ['slice', { '1 piece': 120 }],
+    ['large', { '1 cup (4.86 large eggs)': 243 }],
+    ['large', { '1 extra large': 56 }],
+  ])('does not guess a %s from %j', (unitText, gramsByLabel) => {
+    expect(findPortion(buildFoodWithPortions(gramsByLabel), unitText)).toBeNull();
+  });
+
+  test('reads a slice of pizza as a piece', () => {
+    const pizza = buildFoodWithPortions({ '1 piece': 119 }, { name: 'Pizza, cheese' });
+
+    expect(findPortion(pizza, 'slices')).toEqual({ label: '1 piece', grams: 119 });
+  });
+
+  test('reads a serving as the whole label serving', () => {
+    const food = buildFoodWithPortions({ '3 pieces': 30 }, { servingG: 30 });
+
+    expect(findPortion(food, 'servings')).toEqual({ label: '1 serving', grams: 30 });
+  });
+});
+
+describe('findPortion with a bare count', () => {
+  test('prefers a whole item to a part of one', () => {
+    expect(findPortion(buildFoodWithPortions({ '1 slice': 15, '1 fruit': 150 }), '').grams).toBe(150);
+  });
+
+  test('counts parts when the food has no whole item', () => {
+    expect(findPortion(buildFoodWithPortions({ '1 cup': 40, '1 medium slice': 25 }), null).grams).toBe(25);
+  });
+
+  test('does not count measures or packages', () => {
+    expect(findPortion(buildFoodWithPortions({ '1 oz': 28, '1 cup': 141, '1 package': 50 }), '')).toBeNull();
+  });
+
+  test('counts the servings of a custom food', () => {
+    expect(findPortion(buildFood({ source: 'custom', servingG: 45 }), '').grams).toBe(45);
+  });
+});

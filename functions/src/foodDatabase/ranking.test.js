@@ -1,0 +1,78 @@
+import { buildBrandedHit, buildFdcHit, buildSearchBody } from '../../../test/support/fdcRecords.js';
+import { parseSearchResponse } from './fdcParser.js';
+import { listKeywords } from './keywords.js';
+import { rankHits } from './ranking.js';
+
+/** Each of `items` is a hit or the description of a generic one. */
+function rankNames(query, items) {
+  const records = items.map((item) => (typeof item === 'string' ? buildFdcHit({ description: item }) : item));
+  const { hits } = parseSearchResponse(buildSearchBody(records));
+  return rankHits(hits, listKeywords(query)).map(({ food }) => food.name);
+}
+
+test.each([
+  ['a food before a dish made from it', 'egg', 'Egg, whole, raw, fresh', 'Egg roll'],
+  ['a food filed under its group before another food', 'salmon', 'Fish, salmon, pink', 'Pie, salmon'],
+  ['a usual form before an unusual one', 'lasagna', 'Lasagna with meat', 'Lasagna, meatless'],
+  ['a part of a food before a product of it', 'ginger', 'Ginger root, raw', 'Ginger ale'],
+  ['a phrase in the typed order first', 'chocolate milk', 'Chocolate milk, whole', 'Milk chocolate'],
+  ['an unspecified record before a specific one', 'bacon', 'Bacon, NS as to type, smoked', 'Bacon, beef'],
+])('ranks %s', (_, query, expectedFirst, other) => {
+  const records = [other, expectedFirst].map((description) => buildFdcHit({ description }));
+
+  const [{ record }] = rankHits(parseSearchResponse(buildSearchBody(records)).hits, listKeywords(query));
+
+  expect(record.description).toBe(expectedFirst);
+});
+
+test('treats a word that most matches share as implied by the query', () => {
+  const names = rankNames('toast', [
+    'French toast',
+    'Bread, NS as to major flour, toasted',
+    'Bread, rye, toasted',
+    'Bread, oat, toasted',
+  ]);
+
+  expect(names[0]).toBe('Bread, toasted');
+});
+
+test('matches a British plural in any word order', () => {
+  expect(rankNames('raw aubergines', ['Eggplant, raw', 'Apple, raw'])).toEqual(['Eggplant, raw']);
+});
+
+test('does not match a negated word', () => {
+  expect(rankNames('chicken broth', ['Chicken, canned, no broth', 'Soup, chicken broth'])).toEqual([
+    'Soup, chicken broth',
+  ]);
+});
+
+test('does not require a word such as "organic"', () => {
+  expect(rankNames('organic banana', ['Pudding, banana, organic', 'Banana, raw'])[0]).toBe('Banana, raw');
+});
+
+test('falls back to the last noun when no food has every word', () => {
+  expect(rankNames('plum tomatoes', ['Plum, raw', 'Tomatoes, raw', 'Milk'])).toEqual(['Tomatoes, raw', 'Plum, raw']);
+});
+
+test('ranks a generic food before a Branded one with the exact name', () => {
+  expect(rankNames('egg', [buildBrandedHit({ description: 'EGG' }), 'Egg, whole, fried'])).toEqual([
+    'Egg, whole, fried',
+    'Egg',
+  ]);
+});
+
+test('ranks a product first when the query names its brand', () => {
+  const product = buildBrandedHit({ description: 'BLUEBERRY MUFFIN PROTEIN BAR', brandName: 'QUEST' });
+
+  expect(rankNames('quest bar', ['Breakfast bar, NFS', product])[0]).toBe('Blueberry Muffin Protein Bar');
+});
+
+test("matches a name that only USDA's additional descriptions have", () => {
+  const cola = buildFdcHit({ description: 'Soft drink, cola', additionalDescriptions: 'Pepsi;store brands' });
+
+  expect(rankNames('pepsi', [cola])).toEqual(['Soft drink, cola']);
+});
+
+test('shows one of several foods that a user could not tell apart', () => {
+  expect(rankNames('banana', ['Banana, raw', 'Bananas, raw'])).toEqual(['Banana, raw']);
+});
