@@ -57,7 +57,7 @@ export const scenes = [
       await tapControl('Previous day');
       await capture('today-past-day');
       await tapControl('Copy day forward');
-      await tapControl(ENTRY_ROW_PATTERN, 'checkbox');
+      await page.getByRole('checkbox').first().click();
       await capture('today-copy');
     },
   },
@@ -80,6 +80,7 @@ export const scenes = [
       await waitForText('kcal over target');
       await capture('today-over-target');
       await tapDevControl('Offline');
+      await capture('today-offline');
 
       const row = page.getByRole('button', { name: /^Flat white/ });
       await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));

@@ -24,6 +24,7 @@ export const DayColumns = memo(function DayColumns({ date, today, ...dayEntriesP
   const day = useJournalDay(date, today);
   const previousDay = useJournalDay(shiftDate(date, -1), today);
   const scrollRef = useRef(null);
+  const isToday = date === today;
 
   useScrollToTop(scrollRef);
   useEffect(() => {
@@ -35,10 +36,10 @@ export const DayColumns = memo(function DayColumns({ date, today, ...dayEntriesP
       <View testID="day-columns" style={[styles.columns, isWide && styles.wideColumns]}>
         <View style={[layoutStyles.stack, isWide && styles.wideSummaryColumn]}>
           <SyncBanner />
-          {day.targets && <IntakeCard entries={day.entries} targets={day.targets} />}
+          {day.targets && <IntakeCard entries={day.entries} targets={day.targets} isToday={isToday} isWide={isWide} />}
           {day.completeness && <DayStatusBanner date={date} completeness={day.completeness} />}
-          {date === today && <YesterdayPromptCard yesterday={previousDay} />}
-          {date === today && <TodayReviewCard />}
+          {isToday && <YesterdayPromptCard yesterday={previousDay} />}
+          {isToday && <TodayReviewCard />}
           <DayWeightRow date={date} />
           <HealthBanner />
         </View>
@@ -55,7 +56,7 @@ const styles = StyleSheet.create({
   // Cancels the screen's padding, so that the scroll indicator and the Usual strip reach the edge.
   scrollView: { marginHorizontal: -spacing.md },
   columns: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: ADD_BUTTONS_CLEARANCE },
-  wideColumns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
+  wideColumns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg, paddingTop: spacing.sm },
   wideSummaryColumn: { width: SUMMARY_COLUMN_WIDTH },
   foodColumn: { gap: spacing.md },
 });

@@ -42,6 +42,16 @@ describe('deleting', () => {
     expect(listEntryLabels()).toEqual([]);
   });
 
+  test('does not open the menu when a swipe is released', async () => {
+    await renderEntries([buildEntry()]);
+    const row = await findEntryRow(OATS_ROW);
+
+    fireEvent(row, 'swipeableOpenStartDrag');
+    await tapControl(OATS_ROW);
+
+    expect(screen.queryByText('Change amount')).toBeNull();
+  });
+
   test('is final once Undo expires', async () => {
     const { server } = await renderEntries([buildEntry()]);
     await chooseMenuItem(OATS_ROW, 'Delete');

@@ -33,9 +33,19 @@ function renderDeleteAction() {
 
 export const EntryRow = memo(function EntryRow({ entry, onOpen }) {
   const swipeableRef = useRef(null);
+  const isSwipingRef = useRef(false);
   const { deleteEntry } = useEntryActions();
   const hasSyncFailed = useHasSyncFailed('foodEntries', entry.id);
   const badges = compact([ORIGIN_BADGES[entry.origin], hasSyncFailed && SYNC_FAILURE_BADGE]);
+
+  function setSwiping(isSwiping) {
+    isSwipingRef.current = isSwiping;
+  }
+
+  // The row moves with the pointer, so releasing a swipe can also count as a press.
+  function handlePress() {
+    if (!isSwipingRef.current) onOpen(entry.id);
+  }
 
   async function handleSwipe() {
     if (!(await deleteEntry(entry))) swipeableRef.current?.close();
@@ -48,13 +58,15 @@ export const EntryRow = memo(function EntryRow({ entry, onOpen }) {
       renderRightActions={renderDeleteAction}
       containerStyle={styles.container}
       childrenContainerStyle={styles.foreground}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={handleSwipe}
     >
       <Touchable
         label={[formatEntryLabel(entry), ...badges.map(({ text }) => text)].join(', ')}
         accessibilityHint="Opens the entry’s menu"
         style={styles.row}
-        onPress={() => onOpen(entry.id)}
+        onPress={handlePress}
       >
         <EntrySummary entry={entry}>
           {badges.map((badge) => (

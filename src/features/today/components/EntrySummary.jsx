@@ -9,9 +9,7 @@ export function EntrySummary({ entry, children }) {
   return (
     <>
       <View style={layoutStyles.fill}>
-        <Text numberOfLines={3} style={textStyles.bodyStrong}>
-          {entry.name}
-        </Text>
+        <Text style={textStyles.bodyStrong}>{entry.name}</Text>
         <View style={styles.details}>
           {amount && <Text style={styles.amount}>{amount}</Text>}
           {children}

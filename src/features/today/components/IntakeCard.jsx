@@ -4,17 +4,17 @@ import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { Card, Pill, ProgressBar } from '@/shared/components';
 import { colors, layoutStyles, spacing, textStyles } from '@/shared/theme';
 
-const RING_SIZE = 112;
-const RING_STROKE_WIDTH = 9;
+const COMPACT_RING = { size: 112, strokeWidth: 9, numberStyle: textStyles.numberLarge };
+const LARGE_RING = { size: 168, strokeWidth: 12, numberStyle: textStyles.numberHero };
 // The ring does not grow with the system text size.
 const MAX_RING_TEXT_SCALE = 1.2;
 
-function IntakeRing({ kcal, targetKcal, color }) {
+function IntakeRing({ kcal, targetKcal, color, size, strokeWidth, numberStyle }) {
   return (
     <View accessible role="img" aria-label={`${formatNumber(kcal)} of ${formatNumber(targetKcal)} kcal eaten`}>
       <AnimatedCircularProgress
-        size={RING_SIZE}
-        width={RING_STROKE_WIDTH}
+        size={size}
+        width={strokeWidth}
         fill={Math.min(100, (kcal / targetKcal) * 100)}
         rotation={0}
         lineCap="round"
@@ -22,7 +22,7 @@ function IntakeRing({ kcal, targetKcal, color }) {
         backgroundColor={colors.surfaceTop}
       />
       <View style={styles.ringContent}>
-        <Text maxFontSizeMultiplier={MAX_RING_TEXT_SCALE} style={textStyles.numberLarge}>
+        <Text maxFontSizeMultiplier={MAX_RING_TEXT_SCALE} style={numberStyle}>
           {formatNumber(kcal)}
         </Text>
         <Text maxFontSizeMultiplier={MAX_RING_TEXT_SCALE} style={textStyles.caption}>
@@ -33,52 +33,68 @@ function IntakeRing({ kcal, targetKcal, color }) {
   );
 }
 
-function ProteinProgress({ proteinG, targetProteinG }) {
-  const remainingG = targetProteinG - proteinG;
-
+function MacroProgress({ totals, targetProteinG }) {
   return (
-    <View style={styles.protein}>
+    <View style={styles.macros}>
       <View style={styles.spreadRow}>
         <Text style={textStyles.secondaryStrong}>Protein</Text>
         <Text style={textStyles.numberSmall}>
-          {formatNumber(proteinG)}/{formatNumber(targetProteinG)} g
+          {formatNumber(totals.proteinG)}/{formatNumber(targetProteinG)} g
         </Text>
       </View>
-      <ProgressBar label="Protein eaten" ratio={proteinG / targetProteinG} color={colors.protein} />
-      <Text style={textStyles.caption}>
-        {remainingG > 0 ? `${formatNumber(remainingG)} g to go` : 'Target reached'}
-      </Text>
+      <ProgressBar label="Protein eaten" ratio={totals.proteinG / targetProteinG} color={colors.protein} />
+      <View style={styles.spreadRow}>
+        <Text style={textStyles.caption}>Carbs {formatNumber(totals.carbG)} g</Text>
+        <Text style={textStyles.caption}>Fat {formatNumber(totals.fatG)} g</Text>
+      </View>
     </View>
   );
 }
 
-export function IntakeCard({ entries, targets }) {
+export function IntakeCard({ entries, targets, isToday, isWide }) {
   const totals = sumNutrients(entries);
-  // Rounded before subtracting, so that the figures on the card add up to the target.
-  const kcal = Math.round(totals.kcal);
-  const isOverTarget = kcal > targets.kcal;
-  const color = isOverTarget ? colors.warning : colors.accent;
+  // Rounded before subtracting, so that the figures on the card add up to the targets.
+  const remainingKcal = targets.kcal - Math.round(totals.kcal);
+  const remainingProteinG = targets.proteinG - Math.round(totals.proteinG);
+  const color = remainingKcal < 0 ? colors.warning : colors.accent;
+  const shortfallText = isToday ? 'left' : 'under target';
 
   return (
-    <Card style={styles.card}>
-      <IntakeRing kcal={kcal} targetKcal={targets.kcal} color={color} />
-      <View style={styles.details}>
-        <View accessible style={styles.remainder}>
-          <Text style={[textStyles.numberLarge, { color }]}>{formatNumber(Math.abs(targets.kcal - kcal))}</Text>
-          <Text style={textStyles.secondaryStrong}>{isOverTarget ? 'kcal over target' : 'kcal left'}</Text>
+    <Card style={[styles.card, !isWide && styles.compactCard]}>
+      <IntakeRing
+        kcal={totals.kcal}
+        targetKcal={targets.kcal}
+        color={color}
+        {...(isWide ? LARGE_RING : COMPACT_RING)}
+      />
+      <View style={[layoutStyles.stack, isWide ? styles.wideDetails : layoutStyles.fill]}>
+        <View accessible>
+          <View style={styles.baselineRow}>
+            <Text style={[textStyles.numberLarge, { color }]}>{formatNumber(Math.abs(remainingKcal))}</Text>
+            <Text style={styles.remainderText}>kcal {remainingKcal < 0 ? 'over target' : shortfallText}</Text>
+          </View>
+          <Text style={textStyles.caption}>
+            {remainingProteinG > 0
+              ? `${formatNumber(remainingProteinG)} g protein ${shortfallText}`
+              : 'Protein target reached'}
+          </Text>
         </View>
-        <ProteinProgress proteinG={Math.round(totals.proteinG)} targetProteinG={targets.proteinG} />
+        <MacroProgress totals={totals} targetProteinG={targets.proteinG} />
         {targets.mode === 'provisional' && <Pill text="Provisional targets" />}
       </View>
     </Card>
   );
 }
 
+const baselineRow = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm };
+
 const styles = StyleSheet.create({
-  card: { ...layoutStyles.row, gap: spacing.md },
+  card: { alignItems: 'center', gap: spacing.md },
+  compactCard: { flexDirection: 'row', paddingVertical: spacing.sm + spacing.xs },
   ringContent: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-  details: { ...layoutStyles.fill, ...layoutStyles.stack },
-  remainder: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  protein: { gap: spacing.xs },
-  spreadRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between' },
+  wideDetails: { alignSelf: 'stretch' },
+  baselineRow,
+  spreadRow: { ...baselineRow, justifyContent: 'space-between' },
+  remainderText: { ...textStyles.secondaryStrong, flexShrink: 1 },
+  macros: { gap: spacing.xs },
 });

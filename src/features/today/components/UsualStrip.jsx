@@ -1,29 +1,40 @@
 import { createAmountFields, createEntryFields, formatAmount, getDefaultAmount, toLocalTime } from '@plateline/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { Section, Touchable } from '@/shared/components';
 import { useServices } from '@/shared/state';
 import { colors, layoutStyles, sizes, spacing, surfaceStyles, textStyles } from '@/shared/theme';
-import { formatEntryLabel } from '../entryLabels';
+import { formatEntryLabel, formatTotalKcal } from '../entryLabels';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { useUsualFoods } from '../hooks/useUsualFoods';
 
-const MAX_TILE_WIDTH = 208;
+const MAX_TILE_WIDTH = 168;
 
 function UsualFoodTile({ food, amount, onPress }) {
-  const label = formatEntryLabel({ name: food.name, ...createAmountFields(food.per100g, amount) });
+  const { fontScale } = useWindowDimensions();
+  const entry = { name: food.name, ...createAmountFields(food.per100g, amount) };
 
   return (
-    <Touchable label={`Log usual ${label}`} style={styles.tile} onPress={onPress}>
-      <Plus size={sizes.smallIcon} color={colors.accent} />
-      <View style={styles.texts}>
-        <Text numberOfLines={2} style={textStyles.secondaryStrong}>
-          {food.name}
+    <Touchable
+      label={`Log usual ${formatEntryLabel(entry)}`}
+      style={[styles.tile, { maxWidth: MAX_TILE_WIDTH * fontScale }]}
+      onPress={onPress}
+    >
+      <Text numberOfLines={2} style={textStyles.secondaryStrong}>
+        {food.name}
+      </Text>
+      <View style={styles.footer}>
+        <Text style={styles.amount}>
+          {formatAmount(entry)} · {formatTotalKcal([entry])}
         </Text>
-        <Text style={textStyles.caption}>{formatAmount(amount)}</Text>
+        <View style={styles.icons}>
+          {food.usual && (
+            <Star size={textStyles.caption.fontSize} color={colors.textTertiary} fill={colors.textTertiary} />
+          )}
+          <Plus size={sizes.smallIcon} color={colors.accent} />
+        </View>
       </View>
-      {food.usual && <Star size={textStyles.caption.fontSize} color={colors.textTertiary} fill={colors.textTertiary} />}
     </Touchable>
   );
 }
@@ -63,10 +74,11 @@ const styles = StyleSheet.create({
   tiles: { gap: spacing.sm, paddingHorizontal: spacing.md },
   tile: {
     ...surfaceStyles.row,
-    ...layoutStyles.row,
-    maxWidth: MAX_TILE_WIDTH,
+    justifyContent: 'space-between',
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.sm + spacing.xs,
   },
-  texts: { flexShrink: 1 },
+  footer: { ...layoutStyles.row, justifyContent: 'space-between' },
+  amount: { ...textStyles.caption, flexShrink: 1 },
+  icons: { ...layoutStyles.row, gap: spacing.xs },
 });

@@ -40,7 +40,7 @@ describe('summary', () => {
 
     expect(await screen.findByLabelText('569 of 2,200 kcal eaten')).toBeOnTheScreen();
     expect(screen.getByText('1,631')).toBeOnTheScreen();
-    expect(screen.getByText('124 g to go')).toBeOnTheScreen();
+    expect(screen.getByText('124 g protein left')).toBeOnTheScreen();
   });
 
   test('says in words that the day is over target', async () => {
