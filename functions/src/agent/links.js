@@ -9,7 +9,7 @@ const LAST_SEEN_INTERVAL_MS = 60_000;
 const createInputSchema = z.strictObject({ label: nameInputSchema, access: agentAccessSchema });
 const revokeInputSchema = z.strictObject({ id: idSchema });
 
-/** Throws resource-exhausted at the limit of active links. `reader` is a journal or a transaction. */
+/** Throws resource-exhausted at the limit of active links. */
 export async function assertLinkCapacity(reader) {
   const activeLinks = await reader.listRecords('agentLinks', (query) => query.where('revoked', '==', false));
   if (activeLinks.length < MAX_AGENT_LINK_COUNT) return;
@@ -18,7 +18,7 @@ export async function assertLinkCapacity(reader) {
 
 /** Creates a link. It reads and then writes, so other reads of `transaction` precede it and other writes follow it. */
 export async function addAgentLink(transaction, { label, access }) {
-  await assertLinkCapacity(transaction);
+  await assertLinkCapacity(await transaction.acquireLock('agentLinks'));
   return transaction.writeRecord('agentLinks', { label, access, lastSeen: null, revoked: false });
 }
 

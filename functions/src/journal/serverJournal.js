@@ -10,6 +10,7 @@ export const SERVER_WRITER_ID = 'server';
 /** One user's journal on the server. Every server write to it is a `writeRecord` in one of its transactions. */
 export function createServerJournal({ firestore, clock, userId }) {
   const userReference = getUserReference(firestore, userId);
+  const directReader = createRecordReader(userReference, (source) => source.get());
 
   function createRecordWriter(writeDocument) {
     // Consecutive milliseconds make `createdAt` keep the order of the writes.
@@ -40,15 +41,32 @@ export function createServerJournal({ firestore, clock, userId }) {
   }
 
   /**
+   * Excludes this user's other transactions that lock `lockName`, and resolves to a reader whose queries lock no range.
+   * It reads and then writes, so it must be the last read of its transaction.
+   */
+  async function acquireLock(firestoreTransaction, lockName) {
+    const lockReference = userReference.collection('locks').doc(lockName);
+    await firestoreTransaction.get(lockReference);
+    firestoreTransaction.set(lockReference, { acquiredAt: FieldValue.serverTimestamp() });
+    return directReader;
+  }
+
+  /**
    * Runs `operation(transaction)`, which Firestore may repeat and in which all reads precede all writes.
-   * `transaction` has the journal's read functions, `writeRecord`, and `firestoreTransaction` for server-only documents.
+   * `transaction` has the journal's read functions, `writeRecord`, `acquireLock(lockName)`, and `firestoreTransaction`
+   * for server-only documents.
    */
   function runTransaction(operation) {
     return firestore.runTransaction(async (firestoreTransaction) => {
       const reader = createLockingReader(firestoreTransaction);
       const writeRecord = createRecordWriter((reference, data) => firestoreTransaction.set(reference, data));
       await reader.assertUserNotDeleted();
-      return operation({ ...reader, writeRecord, firestoreTransaction });
+      return operation({
+        ...reader,
+        writeRecord,
+        acquireLock: (lockName) => acquireLock(firestoreTransaction, lockName),
+        firestoreTransaction,
+      });
     });
   }
 
@@ -69,6 +87,5 @@ export function createServerJournal({ firestore, clock, userId }) {
     return (await refineQuery(userReference.collection(collection)).count().get()).data().count;
   }
 
-  const directReader = createRecordReader(userReference, (source) => source.get());
   return { ...directReader, countDocuments, runTransaction, runOptimisticTransaction };
 }

@@ -14,6 +14,7 @@ import { z } from 'zod';
 
 export const MAX_ITEM_COUNT = 50;
 const MAX_ID_LENGTH = 200;
+const MIN_DATE = '1970-01-01';
 
 /** An object that refuses unknown keys. Many models send null or '' for an optional key that they mean to omit. */
 export function createArgumentsSchema(shape) {
@@ -34,7 +35,9 @@ export function createCaseInsensitiveSchema(enumSchema) {
 
 export const idArgument = z.string().trim().min(1).max(MAX_ID_LENGTH);
 export const requestIdArgument = idArgument.describe('A new UUID for each intended write. Reuse it only to retry.');
-export const dateArgument = z.iso.date({ error: 'Expected a date as YYYY-MM-DD' });
+export const dateArgument = z.iso
+  .date({ error: 'Expected a date as YYYY-MM-DD', abort: true })
+  .refine((date) => date >= MIN_DATE, `Must not be before ${MIN_DATE}`);
 export const optionalDateArgument = dateArgument.optional().describe("Omit for the user's today.");
 export const timeArgument = timeInputSchema.describe('Local HH:mm.');
 export const barcodeArgument = z
@@ -63,7 +66,9 @@ export function resolveMassKg(input, name, rangeKg) {
   const kg = convertToKg(value, unit);
   if (kg >= rangeKg.min && kg <= rangeKg.max) return kg;
 
-  const formatBound = (boundKg) => formatNumber(convertFromKg(boundKg, unit), 1);
-  const requirement = `Must be from ${formatBound(rangeKg.min)} to ${formatBound(rangeKg.max)} ${unit}`;
+  // The bounds are rounded inwards, so that every value that the message allows is storable.
+  const min = Math.ceil(convertFromKg(rangeKg.min, unit) * 10) / 10;
+  const max = Math.floor(convertFromKg(rangeKg.max, unit) * 10) / 10;
+  const requirement = `Must be from ${formatNumber(min, 1)} to ${formatNumber(max, 1)} ${unit}`;
   throw createArgumentError({ name, value, requirement });
 }

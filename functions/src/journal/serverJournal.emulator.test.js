@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
+import { adminFirestore, importRecords } from '../../../dev/emulatorAdmin.js';
+import { buildWeighIn, NOW } from '../../../test/support/builders.js';
+import { createServerJournal } from './serverJournal.js';
+
+afterAll(() => adminFirestore.terminate());
+
+async function createJournal(weighIns = [], userId = randomUUID()) {
+  await importRecords(userId, { weighIns });
+  return createServerJournal({ firestore: adminFirestore, clock: { now: () => new Date(NOW) }, userId });
+}
+
+async function incrementWeight({ getRecord, writeRecord }) {
+  const weighIn = await getRecord('weighIns', 'a');
+  return writeRecord('weighIns', { kg: weighIn.kg + 1 }, weighIn);
+}
+
+describe.each(['runTransaction', 'runOptimisticTransaction'])('%s', (methodName) => {
+  test('writes a version that is newer than one from a phone whose clock is ahead', async () => {
+    const journal = await createJournal([buildWeighIn({ id: 'a', updatedAt: '2030-01-01T00:00:00.000Z' })]);
+
+    await journal[methodName](incrementWeight);
+
+    expect(await journal.getRecord('weighIns', 'a')).toMatchObject({ kg: 81, updatedAt: '2030-01-01T00:00:00.001Z' });
+  });
+
+  test('writes nothing when a later record is invalid', async () => {
+    const journal = await createJournal();
+
+    const outcome = journal[methodName](({ writeRecord }) =>
+      [80, 0].map((kg) => writeRecord('weighIns', buildWeighIn({ kg }))),
+    );
+
+    await expect(outcome).rejects.toMatchObject({ name: 'ZodError' });
+    expect(await journal.listRecords('weighIns')).toEqual([]);
+  });
+
+  test('refuses to write for a deleted account', async () => {
+    const userId = randomUUID();
+    const journal = await createJournal([], userId);
+    await adminFirestore.doc(`deletedUsers/${userId}`).set({});
+
+    const outcome = journal[methodName](({ writeRecord }) => writeRecord('weighIns', buildWeighIn()));
+
+    await expect(outcome).rejects.toMatchObject({ code: 'unauthenticated' });
+    expect(await journal.listRecords('weighIns')).toEqual([]);
+  });
+});
+
+test('concurrent optimistic transactions lose no update', async () => {
+  const journal = await createJournal([buildWeighIn({ id: 'a' })]);
+
+  await Promise.all(range(10).map(() => journal.runOptimisticTransaction(incrementWeight)));
+
+  expect((await journal.getRecord('weighIns', 'a')).kg).toBe(90);
+});
+
+test('listFirstRecords reads past tombstones', async () => {
+  const journal = await createJournal(
+    range(80, 86).map((kg) => buildWeighIn({ kg, deleted: [80, 81, 83].includes(kg) })),
+  );
+
+  expect(await journal.listFirstRecords('weighIns', (query) => query.orderBy('kg'), 2)).toMatchObject([
+    { kg: 82 },
+    { kg: 84 },
+  ]);
+});
+
+test('listRecordsById takes more ids than one query does, and ignores a path', async () => {
+  const weighIns = range(35).map(() => buildWeighIn());
+  const journal = await createJournal(weighIns);
+
+  expect(await journal.listRecordsById('weighIns', ['a/b', ...weighIns.map(({ id }) => id)])).toHaveLength(35);
+});

@@ -1,0 +1,163 @@
+import { buildEntry, buildQuickAdd, buildWeighIn, TODAY, YESTERDAY } from '../support/builders';
+import { buildSession, buildSetLog } from '../support/trainingBuilders';
+import { createLocalAgent } from './localAgent';
+
+const session = buildSession({ date: TODAY });
+const CUP = { label: '1 cup', grams: 80 };
+const records = {
+  foodEntries: [buildEntry({ id: 'oats', grams: 80, portion: CUP }), buildQuickAdd({ id: 'quick-add' })],
+  weighIns: [buildWeighIn({ id: 'weigh-in' })],
+  sessions: [session],
+  setLogs: [buildSetLog({ id: 'set', session })],
+};
+
+describe('update_entry', () => {
+  test.each([
+    [
+      { entryId: 'oats', grams: 120 },
+      { grams: 120, kcal: 454.8, portion: CUP },
+    ],
+    [
+      { entryId: 'oats', grams: 150 },
+      { grams: 150, kcal: 568.5, portion: null },
+    ],
+    [
+      { entryId: 'quick-add', date: YESTERDAY, time: '21:00' },
+      { date: YESTERDAY, time: '21:00', kcal: 500 },
+    ],
+    [
+      { entryId: 'weigh-in', weight: 185, unit: 'lb' },
+      { kg: 83.9146, date: TODAY },
+    ],
+    [
+      { entryId: 'set', reps: 4 },
+      { exerciseName: 'Squat', reps: 4, loadKg: 100 },
+    ],
+    [
+      { entryId: 'set', load: 0, unit: 'kg' },
+      { reps: 5, loadKg: 0 },
+    ],
+  ])('applies %j', async (input, expectedFields) => {
+    const agent = await createLocalAgent({ records });
+
+    expect((await agent.call('update_entry', input)).entry).toMatchObject({ id: input.entryId, ...expectedFields });
+  });
+
+  test('makes a moved entry count on its new date only', async () => {
+    const agent = await createLocalAgent({ records: { foodEntries: [buildEntry({ id: 'old', date: '2026-10-12' })] } });
+
+    await agent.call('update_entry', { entryId: 'old', date: TODAY });
+
+    expect((await agent.call('get_day')).totals.kcal).toBe(379);
+    expect((await agent.call('get_day', { date: '2026-10-12' })).totals.kcal).toBe(0);
+  });
+
+  test('writes once when it is repeated', async () => {
+    const agent = await createLocalAgent({ records });
+
+    await agent.call('update_entry', { entryId: 'oats', grams: 150 });
+    await agent.call('update_entry', { entryId: 'oats', grams: 150 });
+
+    expect(await agent.journal.listRecords('agentChanges')).toHaveLength(1);
+  });
+
+  test.each([
+    [{ entryId: 'oats' }, 'Expected at least one of grams, date, time, weight, reps and load'],
+    [{ entryId: 'oats', reps: 5 }, 'reps: Does not apply to a food entry; allowed: grams, date, time (received 5)'],
+    [{ entryId: 'oats', date: '2027-01-13' }, "date: Must not be after the user's today"],
+    [{ entryId: 'quick-add', grams: 100 }, 'grams: This entry has calories but no weight'],
+    [{ entryId: 'weigh-in', weight: 80 }, 'unit: Expected "kg" or "lb" together with weight or load'],
+    [{ entryId: 'weigh-in', unit: 'lb' }, 'unit: Expected "kg" or "lb" together with weight or load'],
+    [{ entryId: 'set', load: -5, unit: 'kg' }, 'load: Must be from 0 to 1,000 kg (received -5)'],
+  ])('refuses %j', async (input, message) => {
+    const agent = await createLocalAgent({ records });
+
+    expect(await agent.getError('update_entry', input)).toMatchObject({
+      status: 400,
+      message: expect.stringContaining(message),
+    });
+  });
+});
+
+describe('delete_entry', () => {
+  test.each([
+    ['oats', 'foodEntries'],
+    ['weigh-in', 'weighIns'],
+    ['set', 'setLogs'],
+  ])('leaves a tombstone for %s', async (entryId, collection) => {
+    const agent = await createLocalAgent({ records });
+
+    const { entry } = await agent.call('delete_entry', { entryId });
+
+    expect(entry).toMatchObject({ id: entryId, deleted: true });
+    expect(await agent.journal.getVersion(collection, entryId)).toMatchObject({ deleted: true });
+  });
+
+  test('responds 404 for an entry that is already deleted', async () => {
+    const agent = await createLocalAgent({ records: { foodEntries: [buildEntry({ id: 'oats', deleted: true })] } });
+
+    expect(await agent.getError('delete_entry', { entryId: 'oats' })).toMatchObject({ status: 404, code: 'not-found' });
+  });
+
+  test('takes the entry out of the totals of get_day until it is restored', async () => {
+    const foodEntries = [300, 500, 700].map((kcal) => buildQuickAdd({ id: `kcal-${kcal}`, kcal }));
+    const agent = await createLocalAgent({ records: { foodEntries } });
+
+    await agent.call('delete_entry', { entryId: 'kcal-500' });
+    expect((await agent.call('get_day')).totals.kcal).toBe(1000);
+
+    const [change] = await agent.journal.listRecords('agentChanges');
+    const [{ collection, before, after }] = change.records;
+    await agent.journal.runTransaction(({ writeRecord }) => writeRecord(collection, before, after));
+    expect((await agent.call('get_day')).totals.kcal).toBe(1500);
+  });
+});
+
+describe('log_weight', () => {
+  test.each(['lb', 'LB'])('converts 185 %s to kilograms', async (unit) => {
+    const agent = await createLocalAgent({ profile: { units: 'lb' } });
+
+    expect(await agent.call('log_weight', { requestId: 'a', weight: 185, unit })).toMatchObject({
+      weighIn: { kg: 83.9146, weightText: '185 lb', date: TODAY, time: '09:00', source: 'agent' },
+      trendKg: 83.9146,
+    });
+  });
+
+  test.each([
+    [{ weight: 185 }, /^unit: .*"kg"\|"lb" \(received nothing\)$/],
+    [{ weight: 13, unit: 'stone' }, /^unit: .*"kg"\|"lb" \(received "stone"\)$/],
+    [{ weight: 50, unit: 'lb' }, /^weight: Must be from 55\.2 to 771\.6 lb \(received 50\)$/],
+  ])('refuses %j', async (input, messagePattern) => {
+    const agent = await createLocalAgent();
+
+    expect((await agent.getError('log_weight', { requestId: 'a', ...input })).message).toMatch(messagePattern);
+  });
+
+  test.each([YESTERDAY, '2025-06-01'])('refuses an implausible jump on %s until it is confirmed', async (date) => {
+    const agent = await createLocalAgent({ records: { weighIns: [buildWeighIn({ date })] } });
+    const input = { requestId: 'a', weight: 176, unit: 'kg', date };
+
+    expect(await agent.getError('log_weight', input)).toEqual({
+      status: 400,
+      code: 'failed-precondition',
+      message: expect.stringContaining(`the last weigh-in, 80 kg on ${date}`),
+    });
+    expect((await agent.call('log_weight', { ...input, confirmed: true })).weighIn.kg).toBe(176);
+  });
+});
+
+describe('set_day_status', () => {
+  test.each([
+    [['Partial'], 'partial'],
+    [['partial', 'complete'], 'complete'],
+    [['complete', null], null],
+    [['complete', null, 'complete'], 'complete'],
+    [[null], null],
+  ])('after %j the status is %j', async (statuses, expectedStatus) => {
+    const agent = await createLocalAgent();
+
+    for (const status of statuses) await agent.call('set_day_status', { date: YESTERDAY, status });
+
+    expect((await agent.call('get_day', { date: YESTERDAY })).status).toBe(expectedStatus);
+  });
+});

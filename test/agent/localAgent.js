@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { adminFirestore, importRecords } from '../../dev/emulatorAdmin';
+import { createOffsetClock } from '../../dev/standIns/clock';
+import { createAgentLink } from '../../functions/src/agent/links';
+import { createServerJournal } from '../../functions/src/journal/serverJournal';
+import { getToolResult, postToolCall } from '../support/agentClient';
+import { buildAccountRecords, NOW } from '../support/builders';
+import { startToolServer } from '../support/toolServer';
+
+export const OATS_ID = 'fdc-173904';
+export const EGG_ID = 'fdc-171287';
+
+const clock = createOffsetClock();
+const servers = [];
+
+afterEach(() => Promise.all(servers.splice(0).map((server) => server.close())));
+afterAll(() => adminFirestore.terminate());
+
+export function setNow(instant) {
+  clock.setOffset(Date.parse(instant) - Date.now());
+}
+
+export function buildOatsInput({ grams = 40, ...fields } = {}) {
+  return { requestId: randomUUID(), items: [{ foodId: OATS_ID, grams }], ...fields };
+}
+
+export function buildSetInput(fields) {
+  return { requestId: randomUUID(), exercise: 'Squat', reps: 5, load: 100, unit: 'kg', ...fields };
+}
+
+async function startServer(dependencies) {
+  const server = await startToolServer({ clock, ...dependencies });
+  servers.push(server);
+  return server.origin;
+}
+
+/**
+ * Creates an account with a link, served by `startToolServer` with `dependencies` or else by the server at `origin`.
+ * `call` resolves to a tool's result, `post` to its response, and `getError` to the `{ status, code, message }` of its
+ * refusal.
+ */
+export async function createLocalAgent({ now = NOW, access = 'write', profile, records, dependencies, origin } = {}) {
+  const userId = randomUUID();
+  await importRecords(userId, buildAccountRecords({ userId, profile, records }));
+  setNow(now);
+
+  const journal = createServerJournal({ firestore: adminFirestore, clock, userId });
+  const context = { firestore: adminFirestore, clock, userId, journal };
+  const { id: linkId, token } = await createAgentLink({ label: 'Test agent', access }, context);
+  const connection = { token, origin: origin ?? (await startServer(dependencies)) };
+
+  return {
+    ...connection,
+    linkId,
+    journal,
+    context,
+    call: (name, input) => getToolResult(connection, name, input),
+    post: (name, input) => postToolCall(connection, name, input),
+    async getError(name, input) {
+      const { status, body } = await postToolCall(connection, name, input);
+      return { status, ...body.error };
+    },
+  };
+}
