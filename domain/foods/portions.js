@@ -73,7 +73,7 @@ export function getDefaultAmount(food, lastEntry) {
 }
 
 /** The portions of `food`, including its label serving. */
-export function listPortions({ portions, servingG }) {
+function listPortions({ portions, servingG }) {
   const isServingListed = servingG === null || portions.some(({ grams }) => grams === servingG);
   return isServingListed ? portions : [createServingPortion(servingG), ...portions];
 }
