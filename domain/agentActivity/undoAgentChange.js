@@ -14,14 +14,13 @@ function hasSameContent(record, otherRecord) {
   return isEqual(getContent(record), getContent(otherRecord));
 }
 
-function isWriteReverted({ before, after }, records) {
-  const record = records.find(({ id }) => id === after.id);
-  return hasSameContent(record, before);
-}
-
-/** True when every subject record is as it was before `change`. `records` are those of them that exist now. */
-export function isAgentChangeUndone(change, records) {
-  return getSubjectWrites(change).writes.every((write) => isWriteReverted(write, records));
+/** The ids of the subject records that are as they were before `change`. `records` are those that exist now. */
+export function listRevertedIds(change, records) {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  const { writes } = getSubjectWrites(change);
+  return writes
+    .filter(({ before, after }) => hasSameContent(recordsById.get(after.id), before))
+    .map(({ after }) => after.id);
 }
 
 // By collection: resolves to whether a live record depends on what the write added.
@@ -74,7 +73,7 @@ export async function undoAgentChange(change, { listRecords, writeRecords }) {
 
   const { records: writtenRecords } = await writeRecords(writes.map(createInverseChange));
   const records = await listRecords(collection, { ids: writes.map(({ after }) => after.id) });
-  const changedCount = writes.filter((write) => !isWriteReverted(write, records)).length;
+  const changedCount = writes.length - listRevertedIds(change, records).length;
 
   if (changedCount === 0) await revertSupportingWrites(change, { listRecords, writeRecords });
   return { revertedCount: writtenRecords.filter(Boolean).length, changedCount, isInUse: false };

@@ -3,7 +3,7 @@ import { createUserStorage, openJournal } from '@/storage';
 import { buildAgentChange, buildCreation, buildUpdate } from '../../test/support/agentBuilders.js';
 import { buildEntry, buildFood, buildRecord, buildWeighIn, NOW, TODAY } from '../../test/support/builders.js';
 import { createMemoryStorage } from '../../test/support/memoryStorage.js';
-import { isAgentChangeUndone, undoAgentChange } from './undoAgentChange.js';
+import { listRevertedIds, undoAgentChange } from './undoAgentChange.js';
 
 let journal;
 
@@ -86,12 +86,11 @@ test('reverts a weigh-in whose healthSampleId was saved since, and keeps that id
   expect(await journal.listRecords('weighIns')).toMatchObject([{ kg: 80, healthSampleId: 'sample' }]);
 });
 
-test('reports a change as undone only when every subject record is as before', () => {
-  const entries = [buildEntry(), buildEntry()];
+test('lists as reverted only the records that are as before', () => {
+  const entries = [buildEntry({ id: 'kept' }), buildEntry({ id: 'removed' })];
   const change = buildAgentChange({ records: entries.map((entry) => buildCreation('foodEntries', entry)) });
 
-  expect(isAgentChangeUndone(change, [entries[0]])).toBe(false);
-  expect(isAgentChangeUndone(change, [])).toBe(true);
+  expect(listRevertedIds(change, [entries[0]])).toEqual(['removed']);
 });
 
 describe('a created food', () => {

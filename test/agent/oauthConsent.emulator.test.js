@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { redeemPairingCode } from '../../functions/src/oauth/pairingCodes';
 import { buildAgentLink } from '../support/agentBuilders';
 import { createEmulatorAccount, setServerNow } from '../support/emulatorAccount';
 import { createBrowser, createOAuthClient, pairOAuthClient, requestPairingCode } from '../support/oauthClient';
@@ -128,6 +129,16 @@ describe('a pairing code', () => {
     const { pairingCode } = await pairOAuthClient(await createEmulatorAccount());
 
     expect((await submitCode(pairingCode)).html).toContain(WRONG_CODE_MESSAGE);
+  });
+
+  test('that one page submits twice yields the same link', async () => {
+    const account = await createEmulatorAccount();
+    const submission = { code: await requestPairingCode(account), interactionId: 'interaction', label: 'Claude' };
+
+    const firstResult = await redeemPairingCode(account.context, submission);
+
+    expect(await redeemPairingCode(account.context, submission)).toEqual(firstResult);
+    expect(await account.server.listRecords('agentLinks')).toHaveLength(1);
   });
 
   test('is accepted from only one of two concurrent clients', async () => {

@@ -12,6 +12,7 @@ const PROVIDER_PATHS = ['/.well-known/oauth-authorization-server', '/.well-known
 
 function describeFailure(error) {
   if (error instanceof errors.SessionNotFound) return { status: 400, pageName: 'expired', code: 'invalid_request' };
+  if (error instanceof URIError) return { status: 400, pageName: 'invalidRequest', code: 'invalid_request' };
   if (error.code === 'resource-exhausted') return { status: 429, pageName: 'rateLimited', code: 'too_many_requests' };
   return { status: 500, pageName: 'serverError', code: 'server_error' };
 }

@@ -6,8 +6,12 @@ import { Banner, Button, Card, Pill } from '@/shared/components';
 import { colors, layoutStyles, sizes, spacing, textStyles } from '@/shared/theme';
 import { useAgentChange } from '../hooks/useAgentChange';
 
+function UndonePill() {
+  return <Pill icon={Check} text="Undone" style={styles.pill} />;
+}
+
 export function AgentChangeCard({ change }) {
-  const { title, items, isUndone, isUndoing, notice, undoChange } = useAgentChange(change);
+  const { title, items, revertedIds, isUndone, isUndoing, notice, undoChange } = useAgentChange(change);
   const time = toLocalTime(new Date(change.createdAt));
 
   return (
@@ -18,7 +22,7 @@ export function AgentChangeCard({ change }) {
           <Text style={textStyles.numberSmall}>{time}</Text>
         </View>
         {isUndone ? (
-          <Pill icon={Check} text="Undone" style={styles.pill} />
+          <UndonePill />
         ) : (
           <Button
             isCompact
@@ -34,8 +38,11 @@ export function AgentChangeCard({ change }) {
       {notice && !isUndone && <Banner tone="warning" message={notice} />}
       {items.map(({ id, name, detail }) => (
         <View key={id} style={styles.item}>
-          <Text style={[textStyles.secondaryStrong, isUndone && styles.undoneText]}>{name}</Text>
-          <Text style={textStyles.secondary}>{detail}</Text>
+          <View style={layoutStyles.fill}>
+            <Text style={[textStyles.secondaryStrong, revertedIds.includes(id) && styles.undoneText]}>{name}</Text>
+            <Text style={textStyles.secondary}>{detail}</Text>
+          </View>
+          {!isUndone && revertedIds.includes(id) && <UndonePill />}
         </View>
       ))}
     </Card>
@@ -45,6 +52,6 @@ export function AgentChangeCard({ change }) {
 const styles = StyleSheet.create({
   header: { ...layoutStyles.row, minHeight: sizes.touchTarget },
   pill: { alignSelf: 'center' },
-  item: { paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
+  item: { ...layoutStyles.row, paddingTop: spacing.sm, borderTopWidth: 1, borderColor: colors.border },
   undoneText: { color: colors.textSecondary, textDecorationLine: 'line-through' },
 });

@@ -65,7 +65,7 @@ export function AssistantFields({ control, choice }) {
       {isCustom && (
         <FormChoice control={control} name="credential" label="Signs in with" options={CREDENTIAL_OPTIONS} />
       )}
-      {isCustom && choice.credential === 'token' && (
+      {choice.hasNameField && (
         <FormField control={control} name="label" label="Name" selectTextOnFocus returnKeyType="done" />
       )}
     </>

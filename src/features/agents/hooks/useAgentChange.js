@@ -1,4 +1,4 @@
-import { describeAgentChange, getSubjectWrites, isAgentChangeUndone, undoAgentChange } from '@plateline/domain';
+import { describeAgentChange, getSubjectWrites, listRevertedIds, undoAgentChange } from '@plateline/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useProfile, useRecords } from '@/shared/hooks';
 import { useJournal, useServices } from '@/shared/state';
@@ -18,6 +18,7 @@ export function useAgentChange(change) {
   const { records: exercises } = useRecords('exercises');
   const { collection, writes } = getSubjectWrites(change);
   const { records, isLoading } = useRecords(collection, { ids: writes.map(({ after }) => after.id) });
+  const revertedIds = isLoading ? [] : listRevertedIds(change, records);
 
   const {
     mutate,
@@ -34,7 +35,8 @@ export function useAgentChange(change) {
 
   return {
     ...describeAgentChange(change, { units, exercises }),
-    isUndone: !isLoading && isAgentChangeUndone(change, records),
+    revertedIds,
+    isUndone: revertedIds.length === writes.length,
     isUndoing: isPending,
     notice: isError ? 'That couldn’t be undone. Please try again.' : outcome && getUndoNotice(outcome),
     undoChange: () => mutate(),

@@ -4,10 +4,16 @@ import { z } from 'zod';
 import { useSchemaForm } from '@/shared/hooks';
 import { ASSISTANTS } from '../assistants';
 
-// The name and the credential are fields only for an assistant that does not determine them.
+// A known assistant determines the name and the credential, and an OAuth client supplies its own name.
 function applyAssistantDefaults(values) {
-  const { name, credential } = ASSISTANTS[values.assistantId];
-  return credential ? { ...values, label: name, credential } : values;
+  const assistant = ASSISTANTS[values.assistantId];
+  const hasNameField = assistant.credential === null && values.credential === 'token';
+  return {
+    ...values,
+    hasNameField,
+    label: hasNameField ? values.label : assistant.name,
+    credential: assistant.credential ?? values.credential,
+  };
 }
 
 const choiceSchema = z.preprocess(

@@ -89,6 +89,7 @@ describe('an agent’s activity', () => {
     await tapControl('Undo: Logged 2 foods at 08:30');
 
     expect(await screen.findByText('Undid 1 and skipped 1 that has changed since.')).toBeOnTheScreen();
+    expect(screen.getAllByText('Undone')).toHaveLength(1);
   });
 
   test('says that a created food stays because it has been logged', async () => {

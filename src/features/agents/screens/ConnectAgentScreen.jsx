@@ -3,7 +3,7 @@ import { Banner, Button, DetailScreen } from '@/shared/components';
 import { useDeviceStatus } from '@/shared/hooks';
 import { ASSISTANTS } from '../assistants';
 import { AssistantFields } from '../components/AssistantFields';
-import { ConnectionStatusCard } from '../components/ConnectionStatusCard';
+import { ConnectionStatusRow } from '../components/ConnectionStatusRow';
 import { SetupSteps } from '../components/SetupSteps';
 import { useAssistantForm } from '../hooks/useAssistantForm';
 import { usePairing } from '../hooks/usePairing';
@@ -40,7 +40,7 @@ function SetupStage({ pairing, status, requestPairing, isRequesting, errorMessag
   const footer = (
     <>
       <ProblemBanner errorMessage={errorMessage} />
-      <ConnectionStatusCard status={status} />
+      <ConnectionStatusRow status={status} />
       <Button title="Done" variant={status === 'connected' ? 'primary' : 'secondary'} onPress={onDone} />
     </>
   );

@@ -100,6 +100,16 @@ describe('with a pairing code', () => {
     expect(screen.getByText(/^Expires in \d+:\d\d$/)).toBeOnTheScreen();
   });
 
+  test('needs no name for another assistant that uses OAuth', async () => {
+    await renderConnectAgent('Other');
+    await typeText('Name', '');
+    await tapControl('OAuth', 'radio');
+
+    await tapControl('Get pairing code');
+
+    expect(await screen.findByText('ABCDE 23456')).toBeOnTheScreen();
+  });
+
   test('replaces an expired code with one of the same access', async () => {
     const app = await renderConnectAgent('Claude');
     await tapControl('Read only', 'radio');

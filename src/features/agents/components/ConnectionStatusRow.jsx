@@ -1,9 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, Text } from 'react-native';
-import { Card } from '@/shared/components';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, Text, View } from 'react-native';
 import { useServices } from '@/shared/state';
-import { colors, layoutStyles, radius, sizes, spacing, textStyles } from '@/shared/theme';
+import { colors, layoutStyles, sizes, textStyles } from '@/shared/theme';
 
 const MESSAGES = {
   awaitingCode: 'Waiting for the code…',
@@ -12,7 +11,7 @@ const MESSAGES = {
 };
 
 /** `status` is a key of MESSAGES. */
-export function ConnectionStatusCard({ status }) {
+export function ConnectionStatusRow({ status }) {
   const { haptics } = useServices();
   const isConnected = status === 'connected';
 
@@ -23,24 +22,19 @@ export function ConnectionStatusCard({ status }) {
   }, [isConnected, haptics]);
 
   return (
-    <Card tint={isConnected ? colors.accent : null} style={styles.card}>
+    <View style={styles.row}>
       {isConnected ? (
         <CircleCheck size={sizes.icon} color={colors.accent} />
       ) : (
         <ActivityIndicator aria-hidden color={colors.textSecondary} />
       )}
-      <Text style={[isConnected ? textStyles.bodyStrong : textStyles.secondary, styles.text]}>{MESSAGES[status]}</Text>
-    </Card>
+      <Text style={[isConnected ? styles.connectedText : textStyles.secondary, styles.text]}>{MESSAGES[status]}</Text>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    ...layoutStyles.row,
-    justifyContent: 'center',
-    minHeight: sizes.touchTarget,
-    padding: spacing.sm,
-    borderRadius: radius.row,
-  },
+  row: { ...layoutStyles.row, justifyContent: 'center', minHeight: sizes.touchTarget },
+  connectedText: { ...textStyles.heading, color: colors.accent },
   text: { flexShrink: 1 },
 });
