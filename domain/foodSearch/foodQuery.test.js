@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildFood } from '../../test/support/builders.js';
 import { parseFoodQuery } from './foodQuery.js';
 import { resolveQuantity } from './quantities.js';

@@ -60,7 +60,6 @@ export const scenes = [
       await waitForText('New food');
       await capture('food-form');
       await typeText('Calories', '1,900');
-      await tapControl('Save food');
       await typeText('Name', 'Seeded flapjack');
       await tapControl('Save food');
       await capture('food-form-error');

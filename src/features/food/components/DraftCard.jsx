@@ -7,12 +7,12 @@ import { colors, layoutStyles, sizes, spacing, textStyles } from '@/shared/theme
 import { formatMissingUnit, formatTotalKcal } from '../foodLabels';
 
 function UnmatchedContent({ row, onCreateFood }) {
-  if (row.name === '') return <Text style={textStyles.body}>Now type the food’s name.</Text>;
+  if (row.name === '') return <Text style={textStyles.body}>Type a food after “{row.text}”.</Text>;
   if (row.isPending) {
     return (
       <View style={layoutStyles.row}>
         <ActivityIndicator aria-hidden color={colors.accent} />
-        <Text style={[textStyles.body, layoutStyles.fill]}>Finding a match…</Text>
+        <Text style={[textStyles.body, layoutStyles.fill]}>Finding “{row.name}”…</Text>
       </View>
     );
   }
@@ -39,7 +39,8 @@ function MatchedContent({ row, onChangeFood, onChangeAmount }) {
     <>
       <Touchable label={`Change match: ${food.name}`} style={layoutStyles.row} onPress={onChangeFood}>
         <View style={layoutStyles.fill}>
-          <Text style={textStyles.heading}>{food.name}</Text>
+          <Text style={textStyles.caption}>“{row.text}”</Text>
+          <Text style={textStyles.bodyStrong}>{food.name}</Text>
           {food.brand && <Text style={textStyles.secondary}>{food.brand}</Text>}
         </View>
         <ChevronsUpDown size={sizes.smallIcon} color={colors.textSecondary} />
@@ -65,15 +66,12 @@ function MatchedContent({ row, onChangeFood, onChangeAmount }) {
 /** One typed food, a row of `useDraft`, with its match, amount and kcal. */
 export function DraftCard(props) {
   return (
-    <Card style={styles.card}>
-      <Text style={textStyles.secondary}>“{props.row.text}”</Text>
-      {props.row.food ? <MatchedContent {...props} /> : <UnmatchedContent {...props} />}
-    </Card>
+    <Card style={styles.card}>{props.row.food ? <MatchedContent {...props} /> : <UnmatchedContent {...props} />}</Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingVertical: spacing.sm + spacing.xs },
+  card: { paddingVertical: spacing.sm + spacing.xs },
   amountRow: { ...layoutStyles.row, flexWrap: 'wrap', justifyContent: 'space-between' },
   kcal: { ...textStyles.numberLarge, color: colors.accent },
 });

@@ -1,11 +1,13 @@
+import { View } from 'react-native';
 import { Banner, Button } from '@/shared/components';
+import { layoutStyles } from '@/shared/theme';
 import { DraftCard } from './DraftCard';
 
 export function DraftList({ rows, notice, onOpenSheet, onCreateFood, onSearchLiterally }) {
   const mayBeName = rows.length === 1 && rows[0].quantity.unit === '';
 
   return (
-    <>
+    <View style={layoutStyles.stack}>
       {rows.map((row) => (
         <DraftCard
           key={row.index}
@@ -24,6 +26,6 @@ export function DraftList({ rows, notice, onOpenSheet, onCreateFood, onSearchLit
           onPress={onSearchLiterally}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -1,7 +1,7 @@
-import { calculateNutrients, getDefaultAmount, OUNCE_PORTION } from '@plateline/domain';
+import { calculateNutrients, formatNumber, getDefaultAmount, OUNCE_PORTION } from '@plateline/domain';
 import { uniqBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, FormField, Sheet } from '@/shared/components';
+import { Banner, Button, ChoiceGroup, FormField, Sheet } from '@/shared/components';
 import { spacing } from '@/shared/theme';
 import { formatFoodDetails } from '../foodLabels';
 import { usePortionForm } from '../hooks/usePortionForm';
@@ -9,6 +9,9 @@ import { NutrientSummary } from './NutrientSummary';
 import { PinButton } from './PinButton';
 import { TimeField } from './TimeField';
 import { UnitPicker } from './UnitPicker';
+
+// A phone's decimal keypad has no slash, so the common fractions are offered as buttons.
+const SERVING_COUNT_OPTIONS = ['¼', '⅓', '½', '1', '1½', '2'].map((text) => ({ value: text, label: text }));
 
 function listUnits(food, initialPortion) {
   // The default portion is the label serving, which `food.portions` may lack.
@@ -19,7 +22,7 @@ function listUnits(food, initialPortion) {
 
 function getUnitSymbol(portion) {
   if (!portion) return 'g';
-  return portion.label === OUNCE_PORTION.label ? 'oz' : '×';
+  return portion.label === OUNCE_PORTION.label ? 'oz' : `× ${formatNumber(portion.grams, 1)} g`;
 }
 
 /**
@@ -38,7 +41,11 @@ export function PortionSheet({
   onEditFood,
   onClose,
 }) {
-  const { form, portion, selectPortion, amount } = usePortionForm({ initialAmount, initialTime, onSubmit });
+  const { form, portion, selectPortion, isServing, amountText, amount } = usePortionForm({
+    initialAmount,
+    initialTime,
+    onSubmit,
+  });
 
   return (
     <Sheet
@@ -67,6 +74,15 @@ export function PortionSheet({
         selectedPortion={portion}
         onSelect={selectPortion}
       />
+      {isServing && (
+        <ChoiceGroup
+          isLabelHidden
+          label="Servings"
+          options={SERVING_COUNT_OPTIONS}
+          value={amountText}
+          onChange={(text) => form.setValue('amount', text, { shouldValidate: true })}
+        />
+      )}
       <NutrientSummary nutrients={amount && calculateNutrients(per100g, amount.grams)} />
       {onEditFood && <Button isCompact variant="quiet" title="Edit this food" onPress={onEditFood} />}
     </Sheet>

@@ -54,6 +54,14 @@ describe('a new entry', () => {
     await waitForRecords(app, 'foodEntries', [{ grams: 237 }]);
   });
 
+  test('a fraction of a serving can be tapped', async () => {
+    await openSearchResult('Crackers');
+
+    await tapControl('⅓', 'radio');
+
+    expect(screen.getByLabelText('Calories: 50 kcal')).toBeOnTheScreen();
+  });
+
   test('a typed number is kept when the unit changes', async () => {
     await openSearchResult('Oats');
 

@@ -1,12 +1,11 @@
 import { useQueries } from '@tanstack/react-query';
-import { uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import { useDebounce } from 'use-debounce';
 import { useDeviceStatus } from '@/shared/hooks';
 import { useServices } from '@/shared/state';
 import { fetchDatabaseFoods } from '../foodDatabase';
 
 const DEBOUNCE_MS = 350;
-const MIN_QUERY_LENGTH = 2;
 
 /**
  * Searches the database for each of `names` once typing pauses. `getFoods(name)` is null until that search has ended,
@@ -15,7 +14,7 @@ const MIN_QUERY_LENGTH = 2;
 export function useDatabaseSearch(names) {
   const { callFunction } = useServices();
   const { isOnline } = useDeviceStatus();
-  const queries = uniq(names.map((name) => name.toLowerCase())).filter(({ length }) => length >= MIN_QUERY_LENGTH);
+  const queries = uniq(compact(names).map((name) => name.toLowerCase()));
   const serializedQueries = JSON.stringify(queries);
   const [settledQueries] = useDebounce(serializedQueries, DEBOUNCE_MS);
 

@@ -4,6 +4,10 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useSchemaForm } from '@/shared/hooks';
 
+function isServingUnit(portion) {
+  return portion !== null && portion.label !== OUNCE_PORTION.label;
+}
+
 function formatCount({ grams, portion }) {
   return formatInputNumber(grams / (portion?.grams ?? 1));
 }
@@ -35,11 +39,15 @@ export function usePortionForm({ initialAmount, initialTime, onSubmit }) {
     form.clearErrors('amount');
     if (!isPresetText(amountText)) return;
 
-    const isWeightUnit = !nextPortion || nextPortion.label === OUNCE_PORTION.label;
-    const nextAmount = { grams: isWeightUnit ? presetAmount.grams : nextPortion.grams, portion: nextPortion };
+    const nextAmount = {
+      grams: isServingUnit(nextPortion) ? nextPortion.grams : presetAmount.grams,
+      portion: nextPortion,
+    };
     form.setValue('amount', formatCount(nextAmount));
-    if (isWeightUnit || nextPortion.grams >= LIMITS.grams.min) setPresetAmount(nextAmount);
+    // A preset skips validation, and one serving of a spice can be below the minimum.
+    if (nextAmount.grams >= LIMITS.grams.min) setPresetAmount(nextAmount);
   }
 
-  return { form, portion, selectPortion, amount: amountSchema.safeParse(amountText).data ?? null };
+  const amount = amountSchema.safeParse(amountText).data ?? null;
+  return { form, portion, selectPortion, isServing: isServingUnit(portion), amountText, amount };
 }
