@@ -6,7 +6,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Text, View } from 'react-native';
-import { EntryAmountSheet } from '@/features/food';
+import { EntryAmountSheet, NutrientSummary } from '@/features/food';
 import { ListRow, Sheet } from '@/shared/components';
 import { useRecord } from '@/shared/hooks';
 import { colors, layoutStyles, textStyles } from '@/shared/theme';
@@ -43,6 +43,7 @@ export function EntryMenuSheet({ entryId, today, onClose }) {
   const subtitle = compact([formatAmount(entry), `${formatDayLabel(entry.date, today)} at ${entry.time}`]).join(' · ');
   return (
     <Sheet title={entry.name} subtitle={subtitle} onClose={onClose}>
+      <NutrientSummary nutrients={entry} />
       <View style={layoutStyles.stack}>
         <ListRow icon={Pencil} title="Change amount" onPress={() => setEditor('amount')} />
         <ListRow icon={Clock} title="Change time or date" onPress={() => setEditor('time')} />

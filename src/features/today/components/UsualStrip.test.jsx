@@ -57,6 +57,21 @@ test('Undo removes the logged food', async () => {
   expect(await screen.findByText('Nothing logged')).toBeOnTheScreen();
 });
 
+test('launch reads neither old entries nor unused foods from storage', async () => {
+  const updatedAt = '2022-03-01T08:00:00.000Z';
+  const quince = buildFood({ id: 'quince', name: 'Quince', updatedAt });
+  const foodEntries = [buildEntry({ food: quince, date: '2022-03-01', updatedAt }), buildEntry({ grams: 40 })];
+  const { services, restartApp } = await renderApp({ records: { foods: [quince, buildFood()], foodEntries } });
+  const multiGet = jest.spyOn(services.storage, 'multiGet');
+
+  await restartApp();
+  await waitFor(() => expect(listUsualLabels()).toEqual([OATS_TILE]));
+
+  const readText = JSON.stringify(await Promise.all(multiGet.mock.results.map(({ value }) => value)));
+  expect(readText).toContain('Oats');
+  expect(readText).not.toContain('Quince');
+});
+
 describe('order', () => {
   test('does not change while the user is tapping', async () => {
     await renderUsualFoods();

@@ -4,6 +4,11 @@ import { colors, layoutStyles, spacing, textStyles } from '@/shared/theme';
 import { formatTotalKcal } from '../entryLabels';
 import { useDayStatusWrite } from '../hooks/useDayStatusWrite';
 
+const ANSWERS = [
+  { title: 'That was everything I ate', status: 'complete' },
+  { title: 'Leave it out', status: 'partial' },
+];
+
 /** Asks about a `yesterday` (a result of `useJournalDay`) that does not count, until the user marks it. */
 export function YesterdayPromptCard({ yesterday }) {
   const { date, entries, completeness } = yesterday;
@@ -18,20 +23,16 @@ export function YesterdayPromptCard({ yesterday }) {
           : `Yesterday has only ${formatTotalKcal(entries)}, so it doesn’t count towards your targets.`}
       </Text>
       <View style={styles.actions}>
-        <Button
-          isCompact
-          variant="secondary"
-          title="That was everything I ate"
-          style={styles.action}
-          onPress={() => markDay('complete')}
-        />
-        <Button
-          isCompact
-          variant="secondary"
-          title="Leave it out"
-          style={styles.action}
-          onPress={() => markDay('partial')}
-        />
+        {ANSWERS.map(({ title, status }) => (
+          <Button
+            key={status}
+            isCompact
+            variant="secondary"
+            title={title}
+            style={styles.action}
+            onPress={() => markDay(status)}
+          />
+        ))}
       </View>
     </Card>
   );

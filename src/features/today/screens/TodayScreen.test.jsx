@@ -89,6 +89,19 @@ describe('dates', () => {
     expect(await findHeading('Tue 5 Jan')).toBeOnTheScreen();
   });
 
+  test('adds a food to the displayed date and leaves today unchanged', async () => {
+    await renderApp({ records: { foods: [buildFood({ searchTokens: ['oat'] })] } });
+    await tapControl('Previous day');
+
+    await tapControl('Add food');
+    await typeText('Search foods', '40g oats');
+    await tapControl(/^Log 1 food/);
+
+    expect(await screen.findByLabelText('152 of 2,200 kcal eaten')).toBeOnTheScreen();
+    await tapControl('Next day');
+    expect(await screen.findByLabelText('0 of 2,200 kcal eaten')).toBeOnTheScreen();
+  });
+
   test('logs a usual food on the new day when resumed after midnight', async () => {
     const records = { foods: [buildFood()], foodEntries: [buildEntry({ grams: 40 })] };
     const app = await renderApp({ now: '2027-01-12T22:00:00+01:00', records });
