@@ -16,8 +16,11 @@ export function createBrowserServices() {
     focus.call(this, { preventScroll: this.closest('[role="dialog"]') !== null });
   };
 
-  // On a phone nothing shrinks in a row unless its style says so.
-  document.head.insertAdjacentHTML('beforeend', '<style>svg { flex-shrink: 0 }</style>');
+  // On a phone nothing shrinks in a row unless its style says so, and a multiline field grows with its text.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>svg { flex-shrink: 0 } textarea { field-sizing: content }</style>',
+  );
 
   return {
     files: { shareTextFile: async (file) => downloadTextFile(file) },

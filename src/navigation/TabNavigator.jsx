@@ -11,7 +11,7 @@ import { TrainingScreen } from '@/features/training';
 import { TrendsScreen } from '@/features/trends';
 import { LoadingIndicator, RecoveryBoundary } from '@/shared/components';
 import { useCoachAccess } from '@/shared/hooks';
-import { colors, sizes, textStyles } from '@/shared/theme';
+import { colors, sizes, spacing, textStyles } from '@/shared/theme';
 import { BackgroundTasks } from './BackgroundTasks';
 
 const Tab = createBottomTabNavigator();
@@ -32,7 +32,8 @@ function getTabOptions(routeName, bottomInset) {
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.textTertiary,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: textStyles.tabLabel,
+    // The negative margin returns the item's own padding to the label, which needs it at large text sizes.
+    tabBarLabelStyle: { ...textStyles.tabLabel, marginHorizontal: -spacing.xs, maxWidth: '120%' },
     tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent },
     tabBarStyle: { height: sizes.primaryButton + bottomInset },
   };

@@ -24,7 +24,7 @@ function createTestServices({ backendServices, controls }) {
     createId: randomUUID,
     files: { shareTextFile: createAsyncMock() },
     haptics: { confirmAction: createAsyncMock() },
-    photos: { pickPhoto: createAsyncMock() },
+    photos: { pickPhoto: createAsyncMock(), readPhoto: createAsyncMock() },
     system: Object.fromEntries(systemMethods.map((name) => [name, createAsyncMock()])),
   };
 }

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { Calendar } from 'react-native-calendars';
 import { useToday } from '../hooks';
-import { applyOpacity, colors, sizes } from '../theme';
+import { applyOpacity, colors, sizes, textStyles } from '../theme';
 import { FieldFrame } from './FieldFrame';
 import { ListRow } from './ListRow';
 
@@ -29,6 +29,7 @@ const CALENDAR_THEME = {
       justifyContent: 'center',
     },
   },
+  textDayHeaderFontSize: textStyles.tabLabel.fontSize,
   textDayStyle: { marginTop: 0 },
 };
 

@@ -20,7 +20,7 @@ export const textStyles = {
     textTransform: 'uppercase',
     color: colors.textTertiary,
   },
-  tabLabel: { fontSize: 10, fontWeight: '700', letterSpacing: 0.8, textTransform: 'uppercase' },
+  tabLabel: { fontSize: 10, fontWeight: '700', letterSpacing: 0.5, textTransform: 'uppercase' },
   numberHero: { ...monospace, fontSize: 32, fontWeight: '700', letterSpacing: -1 },
   numberLarge: { ...monospace, fontSize: 22, fontWeight: '700', letterSpacing: -0.5 },
   number: { ...monospace, fontSize: 16, fontWeight: '700' },
