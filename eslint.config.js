@@ -7,7 +7,7 @@ const globals = require('globals');
 const featureNames = readdirSync(path.join(__dirname, 'src/features'));
 // These features show parts of others, which they import through index.js.
 const COMPOSING_FEATURES = ['today', 'trends', 'settings'];
-const TEST_FILES = ['**/*.test.{js,jsx}', 'test/**'];
+const TEST_FILES = ['**/*.{test,measure}.{js,jsx}', 'test/**'];
 
 // Imports run one way: domain ← storage ← sync ← shared ← features ← navigation ← entry points.
 const importZones = [
