@@ -3,6 +3,7 @@ import { LIMITS } from '../limits.js';
 import * as foodSentences from './foodSentences.js';
 import * as sentences from './sentences.js';
 
+export const ON_TARGET_PERCENT = { min: 90, max: 110 };
 const WEEK_INTAKE_FIGURE = { label: 'Calories against target', unit: 'percent', measure: ({ week }) => week.percent };
 
 /**
@@ -68,15 +69,15 @@ export const REVIEW_RULES = [
   {
     id: 'overTarget',
     figure: WEEK_INTAKE_FIGURE,
-    isOffTrack: (percent) => percent > 110,
-    isConfirmed: ({ fortnight }) => fortnight.percent > 110,
+    isOffTrack: (percent) => percent > ON_TARGET_PERCENT.max,
+    isConfirmed: ({ fortnight }) => fortnight.percent > ON_TARGET_PERCENT.max,
     describeChange: foodSentences.describeOverTarget,
   },
   {
     id: 'underTarget',
     figure: WEEK_INTAKE_FIGURE,
-    isOffTrack: (percent) => percent < 90,
-    isConfirmed: ({ fortnight }) => fortnight.percent < 90,
+    isOffTrack: (percent) => percent < ON_TARGET_PERCENT.min,
+    isConfirmed: ({ fortnight }) => fortnight.percent < ON_TARGET_PERCENT.min,
     describeChange: foodSentences.describeUnderTarget,
   },
   {
@@ -115,6 +116,6 @@ export const REVIEW_RULES = [
 export const DEFAULT_RULE = {
   id: 'followTarget',
   figure: WEEK_INTAKE_FIGURE,
-  isOffTrack: (percent) => percent < 90 || percent > 110,
+  isOffTrack: (percent) => percent < ON_TARGET_PERCENT.min || percent > ON_TARGET_PERCENT.max,
   describeChange: sentences.describeFollowTarget,
 };

@@ -9,15 +9,13 @@ function calculateWeeklyRateKg({ trendChangeKg, elapsedDayCount }) {
   return elapsedDayCount > 0 ? (trendChangeKg / elapsedDayCount) * 7 : null;
 }
 
-// The movement of the charted trend line. It is null unless the week added a point to an existing line.
+// The movement of the charted trend line. A point more than a week before `weekStart` is too old to measure from.
 function calculateWeekChangeKg(trendPoints, weekStart) {
-  const points = trendPoints.slice(
-    Math.max(
-      0,
-      trendPoints.findLastIndex(({ date }) => date <= weekStart),
-    ),
-  );
-  return points.length > 1 ? points.at(-1).trendKg - points[0].trendKg : null;
+  const fromDate = shiftDate(weekStart, -7);
+  const recentPoints = trendPoints.filter(({ date }) => date >= fromDate);
+  const startPoint = recentPoints.findLast(({ date }) => date <= weekStart) ?? recentPoints[0];
+  const endPoint = recentPoints.at(-1);
+  return startPoint === endPoint ? null : endPoint.trendKg - startPoint.trendKg;
 }
 
 function calculateMaxWeeklyLossKg({ trendKg, goalRateKg }) {

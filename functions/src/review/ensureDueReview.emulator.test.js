@@ -1,0 +1,175 @@
+import { range } from 'es-toolkit';
+import { Query } from 'firebase-admin/firestore';
+import { buildEntitlement, buildTargets, buildWeighIn } from '../../../test/support/builders.js';
+import { createEmulatorAccount } from '../../../test/support/emulatorAccount.js';
+import { AFTER_REVIEW, buildReview, buildReviewJournal } from '../../../test/support/reviewBuilders.js';
+import { createReplyingModel } from '../../../test/support/reviewModel.js';
+import { buildExercise, buildProgram, buildTrainingHistory } from '../../../test/support/trainingBuilders.js';
+import { ensureDueReview } from './ensureDueReview.js';
+
+jest.mock('firebase-functions/logger');
+
+/** An account with `buildReviewJournal(options)`, plus `reviewAt(instant, dependencies)`, which uses a stopped clock. */
+async function createAccount({ profile, ...options } = {}) {
+  const account = await createEmulatorAccount({ now: AFTER_REVIEW, profile, records: buildReviewJournal(options) });
+  const reviewAt = (instant, dependencies) =>
+    ensureDueReview({ ...account.context, clock: { now: () => new Date(instant) }, ...dependencies });
+  return { ...account, reviewAt };
+}
+
+test.each([
+  ['Pacific/Pago_Pago', '2027-01-11T05:00:00Z', '2027-01-10', '2027-01-03'],
+  ['America/Los_Angeles', '2027-01-11T02:00:00Z', '2027-01-10', '2027-01-03'],
+  ['Asia/Kathmandu', '2027-01-10T12:15:00Z', '2027-01-10', '2027-01-03'],
+  ['Pacific/Kiritimati', '2027-01-10T04:00:00Z', '2027-01-10', '2027-01-03'],
+  // Daylight saving starts and ends on these Sundays.
+  ['Europe/Berlin', '2027-03-28T16:00:00Z', '2027-03-28', '2027-03-21'],
+  ['Europe/Berlin', '2027-10-31T17:00:00Z', '2027-10-31', '2027-10-24'],
+])('in %s the review is due at %s, which is 18:00, and not at 17:59', async (tz, dueAt, sunday, weekStart) => {
+  const { reviewAt } = await createAccount({ profile: { tz }, sunday, dayCount: 3 });
+
+  expect(await reviewAt(Date.parse(dueAt) - 1)).toBeNull();
+  expect(await reviewAt(dueAt)).toMatchObject({ id: weekStart, weekStart });
+});
+
+test('ten concurrent calls create one review and one Targets', async () => {
+  const { reviewAt, server } = await createAccount();
+
+  // Each call has its own instant, so a second write would show as a different createdAt.
+  const results = await Promise.all(range(10).map((index) => reviewAt(Date.parse(AFTER_REVIEW) + index * 1000)));
+
+  const reviews = await server.listRecords('reviews');
+  expect(reviews).toHaveLength(1);
+  expect(results).toEqual(Array(10).fill(reviews[0]));
+  expect(await server.listRecords('targets')).toMatchObject([{ kcal: 2200 }, { id: '2027-01-11', kcal: 2050 }]);
+});
+
+test('a first open on Wednesday uses the estimate as of Sunday and changes the targets from Wednesday', async () => {
+  const getKcal = ({ date }) => (date < '2027-01-10' ? 2700 : 5000);
+  const { reviewAt, server } = await createAccount({ sunday: '2027-01-13', getKcal });
+
+  await reviewAt('2027-01-13T08:00:00Z');
+
+  expect(await server.getRecord('targets', '2027-01-13')).toMatchObject({ tdeeKcal: 2700, kcal: 2150 });
+});
+
+test('after five missed Sundays only the latest is reviewed', async () => {
+  const { reviewAt, server } = await createAccount({ dayCount: 38 });
+
+  await reviewAt(AFTER_REVIEW);
+
+  expect(await server.listRecords('reviews')).toMatchObject([{ id: '2027-01-03', newTargets: { kcal: 2050 } }]);
+});
+
+test('a Saturday catch-up and the Sunday after it change the target by 150 kcal in total', async () => {
+  const { reviewAt, server } = await createAccount();
+
+  await reviewAt('2027-01-09T10:00:00Z');
+  await reviewAt(AFTER_REVIEW);
+
+  expect(await server.listRecords('targets')).toMatchObject([
+    { kcal: 2200 },
+    { id: '2027-01-09', kcal: 2050 },
+    { id: '2027-01-11', kcal: 2050 },
+  ]);
+});
+
+test('a catch-up starts from the Targets of a goal edit made that day', async () => {
+  const targets = [buildTargets(), buildTargets({ effectiveFrom: '2027-01-13', kcal: 2750 })];
+  const { reviewAt, server } = await createAccount({ profile: { goal: 'maintain' }, targets });
+
+  await reviewAt('2027-01-13T08:00:00Z');
+
+  expect(await server.getRecord('targets', '2027-01-13')).toMatchObject({ kcal: 2600, mode: 'adaptive' });
+});
+
+test('an older week is not reviewed after a later one', async () => {
+  const { reviewAt } = await createAccount({ profile: { tz: 'Pacific/Pago_Pago' }, reviews: [buildReview()] });
+
+  expect(await reviewAt(AFTER_REVIEW)).toBeNull();
+});
+
+test('a deleted record does not make the journal old enough', async () => {
+  const weighIns = [buildWeighIn({ date: '2026-12-01', deleted: true })];
+  const { reviewAt } = await createAccount({ dayCount: 2, weighIns });
+
+  expect(await reviewAt(AFTER_REVIEW)).toBeNull();
+});
+
+test('a stalled lift is read from the stored sessions, with its stored name', async () => {
+  const { reviewAt } = await createAccount({
+    programs: [buildProgram()],
+    exercises: [buildExercise({ name: 'Box squat' })],
+    ...buildTrainingHistory(['2027-01-05', '2027-01-08'].map((date) => ({ date, sets: [[100, 3]] }))),
+  });
+
+  expect((await reviewAt(AFTER_REVIEW)).change).toContain('Rebuild your box squat from 90 kg');
+});
+
+test('an existing review costs one read when the profile is given', async () => {
+  const { context, server } = await createAccount({ dayCount: 3, reviews: [buildReview()] });
+  const journal = { getRecord: jest.fn(server.getRecord) };
+
+  await ensureDueReview({ ...context, journal }, await server.getProfile());
+
+  expect(journal.getRecord.mock.calls).toEqual([['reviews', '2027-01-03']]);
+});
+
+test('creating a review reads as many documents from 400 days of history as from 200', async () => {
+  async function countQueriedDocuments(dayCount) {
+    const { reviewAt } = await createAccount({ dayCount });
+    const getSnapshot = jest.spyOn(Query.prototype, 'get');
+    await reviewAt(AFTER_REVIEW);
+    const snapshots = await Promise.all(getSnapshot.mock.results.map(({ value }) => value));
+    getSnapshot.mockRestore();
+    return snapshots.flatMap(({ docs }) => docs).length;
+  }
+
+  // 181 weigh-ins, 28 entries, 2 earliest records and 1 Targets.
+  expect([await countQueriedDocuments(200), await countQueriedDocuments(400)]).toEqual([212, 212]);
+});
+
+describe('with an entitlement', () => {
+  const TEMPLATE = 'Follow your new target of 2,050 kcal a day, 150 less than before.';
+
+  test('an expired one does not call the model', async () => {
+    const { reviewAt } = await createAccount({
+      entitlements: [buildEntitlement({ expiresAt: '2027-01-09T00:00:00Z' })],
+    });
+    const languageModel = createReplyingModel(() => 'Aim for 2,050 kcal.');
+
+    expect((await reviewAt(AFTER_REVIEW, { languageModel })).change).toBe(TEMPLATE);
+    expect(languageModel.doGenerateCalls).toHaveLength(0);
+  });
+
+  test('an invented number is not stored', async () => {
+    const { reviewAt, server } = await createAccount({ entitlements: [buildEntitlement()] });
+
+    await reviewAt(AFTER_REVIEW, { languageModel: createReplyingModel(() => 'Aim for 900 kcal.') });
+
+    expect(await server.listRecords('reviews')).toMatchObject([{ change: TEMPLATE }]);
+  });
+
+  test('a goal edited while the model answers is applied, and the stale rewording is discarded', async () => {
+    const { reviewAt, server, userId } = await createAccount({ entitlements: [buildEntitlement()] });
+    const languageModel = createReplyingModel(async () => {
+      await server.writeRecord('profile', { id: userId, goal: 'gain' });
+      return 'Aim for 2,050 kcal.';
+    });
+
+    const { change } = await reviewAt(AFTER_REVIEW, { languageModel });
+
+    expect(change).toBe('Follow your new target of 2,350 kcal a day, 150 more than before.');
+  });
+});
+
+test.each([
+  ['reviews', buildReview()],
+  ['entitlements', buildEntitlement()],
+])('the owner cannot write to %s', async (collection, record) => {
+  const { backendServices, userId } = await createEmulatorAccount();
+
+  const write = backendServices.createRemoteJournal(userId).writeIfNewer(collection, record);
+
+  await expect(write).rejects.toMatchObject({ code: 'permission-denied' });
+});
