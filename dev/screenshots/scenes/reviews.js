@@ -3,12 +3,30 @@ import { seedDemoJournal, seedEmptyJournal } from '../../seed/demoJournal.js';
 import { generateJournal } from '../../seed/generateJournal.js';
 
 const SUNDAY_AFTERNOON = '2027-01-10T15:00:00Z';
+const SUNDAY_EVENING = '2027-01-10T19:00:00Z';
 const READY_CARD_NAME = /^Your Sunday review is ready/;
 
 function scrollToHeading(page, name) {
   return page.getByRole('heading', { name, exact: true }).evaluate((heading) => {
     heading.style.scrollMarginTop = '20px';
     heading.scrollIntoView();
+  });
+}
+
+function seedJournalWithGaps({ userId, now }) {
+  const { foodEntries, reviews, targets, ...records } = generateJournal({
+    userId,
+    now,
+    dayCount: 35,
+    profile: { units: 'lb' },
+  });
+  const cutoffTimes = { '2027-01-05': '10:00', '2027-01-07': '10:00', '2027-01-08': '00:00' };
+  // The latest review is omitted, so that the server creates it from the remaining entries.
+  return importRecords(userId, {
+    ...records,
+    foodEntries: foodEntries.filter(({ date, time }) => time < (cutoffTimes[date] ?? '24:00')),
+    reviews: reviews.slice(0, -1),
+    targets: targets.slice(0, -1),
   });
 }
 
@@ -42,14 +60,27 @@ export const scenes = [
     },
   },
   {
+    name: 'reviews-missing-days',
+    now: SUNDAY_EVENING,
+    seed: seedJournalWithGaps,
+    async play({ page, capture, tapControl }) {
+      await tapControl(READY_CARD_NAME);
+      await scrollToHeading(page, 'Your targets');
+      await capture('review-missing-days');
+      await tapControl('Count it, Tue 5 Jan');
+      await scrollToHeading(page, 'Days left out');
+      await capture('review-days-left-out');
+    },
+  },
+  {
     name: 'reviews-first-week',
-    now: '2027-01-10T19:00:00Z',
+    now: SUNDAY_EVENING,
     seed: ({ userId, now }) =>
       importRecords(userId, generateJournal({ userId, now, dayCount: 5, profile: { units: 'lb' } })),
     async play({ page, capture, tapControl, tapDevControl, waitForText, openTab }) {
       await tapControl(READY_CARD_NAME);
       await capture('review-first-week');
-      await scrollToHeading(page, 'Weight trend');
+      await scrollToHeading(page, 'How this was worked out');
       await capture('review-collecting-data');
       await tapControl('Back');
 

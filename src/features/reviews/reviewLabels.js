@@ -8,8 +8,8 @@ export function formatWeekRange(weekStart) {
 }
 
 /** Signed, in `units`, and without the unit. */
-export function formatMassChange(kg, units) {
-  return formatSignedNumber(convertFromKg(kg, units), 2);
+export function formatMassChange(kg, units, maxDecimalCount = 2) {
+  return formatSignedNumber(convertFromKg(kg, units), maxDecimalCount);
 }
 
 export function formatCount(count, noun) {

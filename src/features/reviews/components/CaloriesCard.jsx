@@ -8,7 +8,7 @@ import { isOverTarget, WeekChart } from './WeekChart';
 function createPill({ meanKcal, meanTargetKcal }) {
   const gapKcal = Math.round(meanKcal) - Math.round(meanTargetKcal);
   return {
-    text: gapKcal === 0 ? 'On target' : `${formatNumber(Math.abs(gapKcal))} ${gapKcal > 0 ? 'over' : 'under'} a day`,
+    text: gapKcal === 0 ? 'On target' : `${formatNumber(Math.abs(gapKcal))} kcal ${gapKcal > 0 ? 'over' : 'under'}`,
     color: isOverTarget({ kcal: meanKcal, targetKcal: meanTargetKcal }) ? colors.warning : colors.accent,
   };
 }
@@ -20,7 +20,7 @@ export function CaloriesCard({ intake }) {
   const excludedCount = days.filter(({ isCounted }) => !isCounted).length;
   const hasMean = meanKcal !== null;
   const summary = hasMean
-    ? `${formatNumber(meanKcal)} of ${formatNumber(meanTargetKcal)} kcal on average`
+    ? `${formatNumber(meanKcal)} of ${formatNumber(meanTargetKcal)} kcal a day on average`
     : 'No fully logged days to average';
 
   return (

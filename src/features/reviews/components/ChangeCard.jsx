@@ -2,6 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Card } from '@/shared/components';
 import { colors, layoutStyles, spacing, textStyles } from '@/shared/theme';
 import { RuleIcon } from './RuleIcon';
+import { WeekHighlights } from './WeekHighlights';
 
 export function ChangeCard({ review }) {
   return (
@@ -14,6 +15,7 @@ export function ChangeCard({ review }) {
       </View>
       <Text style={styles.change}>{review.change}</Text>
       <Text style={textStyles.secondary}>{review.summary}</Text>
+      {review.figures && <WeekHighlights figures={review.figures} />}
     </Card>
   );
 }

@@ -1,9 +1,9 @@
-import { formatCalendarDate, formatNumber } from '@plateline/domain';
+import { formatCalendarDate, formatNumber, ON_TARGET_PERCENT } from '@plateline/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { G, Line, Rect, Text } from 'react-native-svg';
-import { colors, spacing, textStyles } from '@/shared/theme';
+import { applyOpacity, colors, spacing, textStyles } from '@/shared/theme';
 
 const CHART_HEIGHT = 164;
 const MAX_BAR_WIDTH = 30;
@@ -16,10 +16,11 @@ const CHART_THEME = {
   plotBackground: 'transparent',
   text: colors.textTertiary,
   mutedText: colors.textTertiary,
+  typography: { fontFamily: textStyles.numberSmall.fontFamily },
 };
 
 export function isOverTarget({ kcal, targetKcal }) {
-  return kcal > targetKcal * 1.1;
+  return kcal * 100 > targetKcal * ON_TARGET_PERCENT.max;
 }
 
 function describeDay({ date, kcal, targetKcal, isCounted }) {
@@ -32,7 +33,7 @@ function renderDay({ bar: { key, raw: day, x, y: targetY, width, height, baselin
   const barHeight = Math.max(MIN_BAR_HEIGHT, (height * day.kcal) / day.targetKcal);
   const barWidth = Math.min(MAX_BAR_WIDTH, width * BAR_WIDTH_RATIO);
   const barY = baselineY - barHeight;
-  const countedColor = isOverTarget(day) ? colors.warning : colors.accent;
+  const countedColor = applyOpacity(isOverTarget(day) ? colors.warning : colors.accent, 0.7);
 
   return (
     <G key={key}>
@@ -45,7 +46,15 @@ function renderDay({ bar: { key, raw: day, x, y: targetY, width, height, baselin
         fill={day.isCounted ? countedColor : 'none'}
         stroke={day.isCounted ? 'none' : colors.textTertiary}
       />
-      <Line x1={x} x2={x + width} y1={targetY} y2={targetY} stroke={colors.text} strokeDasharray="4 3" />
+      <Line
+        x1={x}
+        x2={x + width}
+        y1={targetY}
+        y2={targetY}
+        stroke={colors.text}
+        strokeWidth={1.5}
+        strokeDasharray="4 3"
+      />
       <Text
         x={x + width / 2}
         y={Math.min(barY, targetY) - 6}
@@ -86,6 +95,8 @@ export function WeekChart({ days }) {
           showHorizontalGridLines={false}
           labelStrategy="show"
           formatXLabel={(date) => formatCalendarDate(date, 'EEE')}
+          // Hidden labels still reserve their width.
+          formatYLabel={() => ''}
           renderBar={renderDay}
         />
       )}

@@ -2,12 +2,15 @@ import { isFullyLogged, summarizeDailyIntakes } from '@plateline/domain';
 import { useRecords } from '@/shared/hooks';
 
 /**
- * `{ date, kcal, isEmpty, isCounted }` for each of the ascending, non-empty `dates`, or null while loading. It reads the
+ * `{ date, kcal, isEmpty, isCounted }` for each of `dates`, or null while loading. It reads the
  * journal as it is now, because a day can be filled in or marked after its review.
  */
 export function useExcludedDays(dates) {
-  const range = { from: dates[0], to: dates.at(-1) };
-  const results = [useRecords('foodEntries', range), useRecords('dayStatuses', range), useRecords('targets')];
+  const results = [
+    useRecords('foodEntries', { dates }),
+    useRecords('dayStatuses', { ids: dates }),
+    useRecords('targets'),
+  ];
   if (results.some(({ isLoading }) => isLoading)) return null;
 
   const [entries, dayStatuses, targetsHistory] = results.map(({ records }) => records);

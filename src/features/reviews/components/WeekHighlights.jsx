@@ -1,0 +1,47 @@
+import { formatNumber } from '@plateline/domain';
+import { StyleSheet, Text, View } from 'react-native';
+import { useProfile } from '@/shared/hooks';
+import { applyOpacity, colors, layoutStyles, spacing, textStyles } from '@/shared/theme';
+import { formatMassChange } from '../reviewLabels';
+import { Quantity } from './Quantity';
+
+function Highlight({ name, value, unit = '', color }) {
+  return (
+    <View accessible aria-label={`${name}: ${value} ${unit}`.trim()} style={styles.highlight}>
+      <Quantity isLarge value={value} unit={unit} color={color} />
+      <Text style={textStyles.caption}>{name}</Text>
+    </View>
+  );
+}
+
+export function WeekHighlights({ figures: { weight, protein, training } }) {
+  const { units } = useProfile();
+
+  return (
+    <View style={styles.row}>
+      {weight.weekChangeKg !== null && (
+        <Highlight
+          name="Trend"
+          value={formatMassChange(weight.weekChangeKg, units, 1)}
+          unit={units}
+          color={colors.weight}
+        />
+      )}
+      {protein.percent !== null && (
+        <Highlight name="Protein" value={formatNumber(protein.percent)} unit="%" color={colors.protein} />
+      )}
+      <Highlight name="Workouts" value={training.sessionCount} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    ...layoutStyles.row,
+    flexWrap: 'wrap',
+    paddingTop: spacing.sm + spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: applyOpacity(colors.accent, 0.2),
+  },
+  highlight: { flexGrow: 1 },
+});
