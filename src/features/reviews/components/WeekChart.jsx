@@ -8,6 +8,7 @@ import { applyOpacity, colors, spacing, textStyles } from '@/shared/theme';
 const CHART_HEIGHT = 164;
 const MAX_BAR_WIDTH = 30;
 const MIN_BAR_HEIGHT = 3;
+const LABEL_HEIGHT = 16;
 const BAR_WIDTH_RATIO = 0.7;
 // Leaves room above the highest bar for its value.
 const HEADROOM_RATIO = 1.12;
@@ -33,6 +34,8 @@ function renderDay({ bar: { key, raw: day, x, y: targetY, width, height, baselin
   const barHeight = Math.max(MIN_BAR_HEIGHT, (height * day.kcal) / day.targetKcal);
   const barWidth = Math.min(MAX_BAR_WIDTH, width * BAR_WIDTH_RATIO);
   const barY = baselineY - barHeight;
+  // The value sits on its bar unless the target line would cross it.
+  const labelBottomY = barY - targetY > LABEL_HEIGHT ? barY : Math.min(barY, targetY);
   const countedColor = applyOpacity(isOverTarget(day) ? colors.warning : colors.accent, 0.7);
 
   return (
@@ -57,7 +60,7 @@ function renderDay({ bar: { key, raw: day, x, y: targetY, width, height, baselin
       />
       <Text
         x={x + width / 2}
-        y={Math.min(barY, targetY) - 6}
+        y={labelBottomY - spacing.xs}
         textAnchor="middle"
         fontFamily={textStyles.numberSmall.fontFamily}
         fontSize={textStyles.tabLabel.fontSize}
