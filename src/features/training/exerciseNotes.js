@@ -18,6 +18,10 @@ const OUTCOME_BADGES = {
   skipped: { text: 'Skipped' },
 };
 
+export function formatLastResult({ date, sets }, { units, today }) {
+  return `Last: ${formatSets(sets, units)} · ${formatDayLabel(date, today)}`;
+}
+
 function findProgression(training, prescription) {
   const slot = prescription && findBaselineSlot(training.program, prescription);
   return slot ? computeProgression(training, slot) : null;
@@ -35,7 +39,7 @@ function createProgressionBadge({ changes, lastResult, shortCount }, units) {
 }
 
 export function createOpenExerciseNotes({ exercise, session, training }) {
-  const { sessions, setLogs, units, today } = training;
+  const { sessions, setLogs, units } = training;
   const progression = findProgression(training, exercise.prescription);
   const otherSessions = sessions.filter(({ id }) => id !== session.id);
   const lastResult =
@@ -43,7 +47,7 @@ export function createOpenExerciseNotes({ exercise, session, training }) {
 
   return {
     badge: progression && createProgressionBadge(progression, units),
-    history: lastResult && `${formatDayLabel(lastResult.date, today)}: ${formatSets(lastResult.sets, units)}`,
+    history: lastResult && formatLastResult(lastResult, training),
   };
 }
 

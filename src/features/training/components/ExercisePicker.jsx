@@ -20,7 +20,7 @@ export function ExercisePicker({ text, name = text, hint, getSubtitle, exercises
       <TextField
         isLabelHidden
         label="Search exercises"
-        placeholder="Search or name an exercise"
+        placeholder="Exercise name"
         hint={hint}
         icon={Search}
         autoFocus

@@ -29,7 +29,7 @@ export function SessionTotalsCard({
       )}
       <View style={styles.row}>
         <Total label="Sets" value={`${loggedSetCount}/${rowCount}`} />
-        <Total label="Total reps" value={formatNumber(repCount)} />
+        <Total label="Reps" value={formatNumber(repCount)} />
         <Total label={`${units} lifted`} value={formatNumber(convertFromKg(volumeKg, units))} />
       </View>
       {!isFinished && rowCount > 0 && <ProgressBar label="Sets done" ratio={loggedSetCount / rowCount} />}

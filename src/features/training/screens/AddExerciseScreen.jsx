@@ -1,7 +1,6 @@
 import {
   createExtraSetRow,
   findLastExerciseResult,
-  formatDayLabel,
   formatSets,
   listSessionExercises,
   parseSetText,
@@ -10,6 +9,7 @@ import { useState } from 'react';
 import { DetailScreen } from '@/shared/components';
 import { ExercisePicker } from '../components/ExercisePicker';
 import { SetSheet } from '../components/SetSheet';
+import { formatLastResult } from '../exerciseNotes';
 import { useSession } from '../hooks/useSession';
 import { useSetLogger } from '../hooks/useSetLogger';
 import { useTraining } from '../hooks/useTraining';
@@ -25,13 +25,13 @@ export function AddExerciseScreen({ navigation, route }) {
   const [pick, setPick] = useState(null);
   if (isLoading || !training) return <UnavailableRecordScreen title="Add exercise" isLoading />;
 
-  const { exercises, units, today } = training;
+  const { exercises, units } = training;
   const typedSet = parseSetText(text, units);
 
   function getSubtitle({ id, isSaved }) {
     if (typedSet.reps !== null) return formatSets([typedSet], units);
     const lastResult = isSaved && findLastExerciseResult(training, id);
-    return lastResult && `${formatDayLabel(lastResult.date, today)}: ${formatSets(lastResult.sets, units)}`;
+    return lastResult && formatLastResult(lastResult, training);
   }
 
   function handlePick(option) {

@@ -2,19 +2,17 @@ import {
   findLastSet,
   findUpcomingSet,
   formatDayLabel,
-  formatNounCount,
-  formatSets,
   getSessionName,
   isSessionFinished,
   summarizeSession,
 } from '@plateline/domain';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { Button, ConfirmSheet, DetailScreen, IconButton, SyncBanner } from '@/shared/components';
+import { Button, DetailScreen, SyncBanner } from '@/shared/components';
+import { DeleteSessionButton } from '../components/DeleteSessionButton';
 import { ExactAlarmRow } from '../components/ExactAlarmRow';
-import { RestCard } from '../components/RestCard';
+import { OpenSessionControls } from '../components/OpenSessionControls';
 import { SessionExerciseCard } from '../components/SessionExerciseCard';
 import { SessionTotalsCard } from '../components/SessionTotalsCard';
 import { SetSheet } from '../components/SetSheet';
@@ -25,58 +23,41 @@ import { useSessionEditor } from '../hooks/useSessionEditor';
 import { useTraining } from '../hooks/useTraining';
 import { UnavailableRecordScreen } from './UnavailableRecordScreen';
 
-function OpenSessionControls({ sessionId, upcomingSet, canFinish, units, onFinish }) {
-  const detail = upcomingSet
-    ? `Next: ${upcomingSet.exercise.name}, ${formatSets([upcomingSet.row], units)}`
-    : 'Add a set or finish';
-
-  return (
-    <>
-      <RestCard sessionId={sessionId} detail={detail} />
-      <Button
-        title="Finish workout"
-        variant={upcomingSet ? 'secondary' : 'primary'}
-        disabled={!canFinish}
-        onPress={onFinish}
-      />
-    </>
-  );
-}
-
 function SessionDetails({ session, setLogs, training }) {
   const navigation = useNavigation();
-  const { exercises, saveSet, toggleSet, finishSession, deleteSession } = useSessionEditor({
-    session,
-    setLogs,
-    training,
-  });
-  // `{ type: 'set', exercise, row }`, `{ type: 'finish' }` or `{ type: 'delete' }`.
-  const [sheet, setSheet] = useState(null);
+  const editor = useSessionEditor({ session, setLogs, training });
+  // `{ exercise, row }` while the set sheet is open.
+  const [edit, setEdit] = useState(null);
   const { programs, units, today, now } = training;
   const isFinished = isSessionFinished({ session, setLogs, today, now });
   useAwakeScreen(!isFinished);
 
-  const totals = summarizeSession(exercises);
-  const upcomingSet = isFinished ? null : findUpcomingSet(exercises, findLastSet(session, setLogs)?.exerciseId);
+  const totals = summarizeSession(editor.exercises);
+  const upcomingSet = isFinished ? null : findUpcomingSet(editor.exercises, findLastSet(session, setLogs)?.exerciseId);
   const createNotes = isFinished ? createFinishedExerciseNotes : createOpenExerciseNotes;
-  const deleteVerb = isFinished ? 'Delete' : 'Discard';
-  const closeSheet = () => setSheet(null);
-  const closeSheetIfSaved = (isSaved) => isSaved && closeSheet();
+
+  async function handleSaveSet(row, options) {
+    if (await editor.saveSet(edit.exercise, row, options)) setEdit(null);
+  }
+
+  async function handleDelete() {
+    if (await editor.deleteSession()) navigation.goBack();
+  }
 
   const controls = !isFinished && (
     <OpenSessionControls
       sessionId={session.id}
+      totals={totals}
       upcomingSet={upcomingSet}
-      canFinish={totals.loggedSetCount > 0}
       units={units}
-      onFinish={upcomingSet ? () => setSheet({ type: 'finish' }) : finishSession}
+      onFinish={editor.finishSession}
     />
   );
 
   return (
     <DetailScreen
       title={getSessionName(session, programs)}
-      actions={<IconButton icon={Trash} label={`${deleteVerb} workout`} onPress={() => setSheet({ type: 'delete' })} />}
+      actions={<DeleteSessionButton isFinished={isFinished} onDelete={handleDelete} />}
       footer={controls}
     >
       <SyncBanner />
@@ -86,15 +67,15 @@ function SessionDetails({ session, setLogs, training }) {
         isFinished={isFinished}
         units={units}
       />
-      {exercises.map((exercise) => (
+      {editor.exercises.map((exercise) => (
         <SessionExerciseCard
           key={exercise.exerciseId}
           exercise={exercise}
           notes={createNotes({ exercise, session, training })}
           upcomingRow={upcomingSet?.row}
           units={units}
-          onEditRow={(row) => setSheet({ type: 'set', exercise, row })}
-          onToggleRow={(row) => toggleSet(exercise, row)}
+          onEditRow={(row) => setEdit({ exercise, row })}
+          onToggleRow={(row) => editor.toggleSet(exercise, row)}
         />
       ))}
       <Button
@@ -104,35 +85,14 @@ function SessionDetails({ session, setLogs, training }) {
         onPress={() => navigation.navigate('AddExercise', { sessionId: session.id })}
       />
       {!isFinished && <ExactAlarmRow />}
-
-      {sheet?.type === 'set' && (
+      {edit && (
         <SetSheet
-          exerciseName={sheet.exercise.name}
-          row={sheet.row}
-          hasRemainingSets={!isFinished && sheet.exercise.rows.some((row) => !row.set && row !== sheet.row)}
+          exerciseName={edit.exercise.name}
+          row={edit.row}
+          hasRemainingSets={!isFinished && edit.exercise.rows.some((row) => !row.set && row !== edit.row)}
           units={units}
-          onSave={(row, options) => saveSet(sheet.exercise, row, options).then(closeSheetIfSaved)}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.type === 'finish' && (
-        <ConfirmSheet
-          title={`Finish with ${formatNounCount(totals.rowCount - totals.loggedSetCount, 'set')} left?`}
-          message="An exercise with only some sets ticked counts as falling short. One with none ticked is skipped and keeps its load."
-          confirmLabel="Finish"
-          cancelLabel="Keep training"
-          onConfirm={() => finishSession().then(closeSheetIfSaved)}
-          onClose={closeSheet}
-        />
-      )}
-      {sheet?.type === 'delete' && (
-        <ConfirmSheet
-          isDestructive
-          title={`${deleteVerb} this workout?`}
-          message="Its sets are removed and no longer count towards your loads."
-          confirmLabel={deleteVerb}
-          onConfirm={() => deleteSession().then((isSaved) => isSaved && navigation.goBack())}
-          onClose={closeSheet}
+          onSave={handleSaveSet}
+          onClose={() => setEdit(null)}
         />
       )}
     </DetailScreen>
@@ -140,10 +100,10 @@ function SessionDetails({ session, setLogs, training }) {
 }
 
 export function SessionScreen({ route }) {
-  const { session, setLogs, isLoading } = useSession(route.params.sessionId);
+  const { session, setLogs, isLoading: isSessionLoading } = useSession(route.params.sessionId);
   const training = useTraining();
+  const isLoading = isSessionLoading || !training;
 
-  if (isLoading || !training || !session)
-    return <UnavailableRecordScreen title="Workout" isLoading={isLoading || !training} />;
+  if (isLoading || !session) return <UnavailableRecordScreen title="Workout" isLoading={isLoading} />;
   return <SessionDetails key={session.id} session={session} setLogs={setLogs} training={training} />;
 }

@@ -26,7 +26,7 @@ test('a session shows the raised load and the last result', async () => {
   await startWorkout({ workouts: [{ sets: buildSets(100) }] });
 
   expect(await screen.findByText('3 × 5 · 102.5 kg · 2:00 rest')).toBeOnTheScreen();
-  expect(screen.getByText('Yesterday: 100 kg × 5, 5, 5')).toBeOnTheScreen();
+  expect(screen.getByText('Last: 100 kg × 5, 5, 5 · Yesterday')).toBeOnTheScreen();
   expect(screen.getByText('Up 2.5 kg')).toBeOnTheScreen();
 });
 

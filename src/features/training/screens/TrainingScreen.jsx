@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Button, ConfirmSheet, ListRow, LoadingIndicator, Screen, Section, SyncBanner } from '@/shared/components';
+import { Button, ConfirmSheet, LoadingIndicator, Screen, Section, SyncBanner } from '@/shared/components';
 import { ProgramSection } from '../components/ProgramSection';
 import { RestCard } from '../components/RestCard';
 import { SessionOverviewCard } from '../components/SessionOverviewCard';
@@ -50,8 +50,8 @@ function TrainingOverview({ training }) {
       <SyncBanner />
       <TrainingWeekCard today={training.today} />
       {openSession && <Section title="Current workout">{renderSession(openSession)}</Section>}
+      {workout && !openSession && <Button isCompact variant="secondary" icon={Plus} {...unplannedAction} />}
       <ProgramSection training={training} choice={choice} />
-      {workout && !openSession && <ListRow icon={Plus} {...unplannedAction} />}
       {recentSessions.length > 0 && (
         <Section title="Recent" accessory={renderLink('All workouts', 'SessionHistory')}>
           {recentSessions.map(renderSession)}
