@@ -4,7 +4,7 @@ import { Chip } from '@/shared/components';
 import { layoutStyles, spacing, textStyles } from '@/shared/theme';
 
 // The first is a product of the built-in food catalog.
-const SAMPLE_BARCODES = { 'Known code': '722252512161', 'Unknown code': '012345678905' };
+const SAMPLE_BARCODES = { Known: '722252512161', Unknown: '012345678905' };
 
 /** A scanner without a camera. `showBarcode(text, type)` reports one read to the mounted camera, if it is detecting. */
 export function createFakeScanner({ controls }) {
@@ -27,7 +27,7 @@ export function createFakeScanner({ controls }) {
         <Text style={textStyles.label}>Stand-in camera</Text>
         <View style={styles.samples}>
           {Object.entries(SAMPLE_BARCODES).map(([title, text]) => (
-            <Chip key={text} title={title} onPress={() => showBarcode(text)} />
+            <Chip key={text} title={title} label={`${title} code`} onPress={() => showBarcode(text)} />
           ))}
         </View>
       </View>
@@ -39,5 +39,5 @@ export function createFakeScanner({ controls }) {
 
 const styles = StyleSheet.create({
   camera: { justifyContent: 'space-between', padding: spacing.md },
-  samples: { ...layoutStyles.row, flexWrap: 'wrap', justifyContent: 'center' },
+  samples: { ...layoutStyles.row, justifyContent: 'center' },
 });

@@ -24,7 +24,7 @@ export function FoodFields({ control }) {
           label="Serving size"
           inputMode="decimal"
           unit="g"
-          placeholder={basis === 'serving' ? undefined : 'Optional'}
+          hint={basis === 'serving' ? undefined : 'Optional'}
         />
       </FieldRow>
       <FieldFrame hint="Leave a macro empty if you don’t know it." error={errors.macros?.message}>
