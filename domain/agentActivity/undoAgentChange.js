@@ -52,6 +52,14 @@ async function isWriteInUse(write, listRecords) {
   return write.collection in REFERENCE_CHECKS && REFERENCE_CHECKS[write.collection](write, listRecords);
 }
 
+// Undoing an earlier change can have deleted the session or exercise of a set that this undo would restore.
+async function restoresOrphanedSet({ collection, before }, listRecords) {
+  if (collection !== 'setLogs' || before === null) return false;
+  const [session] = await listRecords('sessions', { ids: [before.sessionId] });
+  const [exercise] = await listRecords('exercises', { ids: [before.exerciseId] });
+  return !session || !exercise;
+}
+
 function createInverseChange({ collection, before, after }) {
   return {
     collection,
@@ -68,8 +76,10 @@ function createInverseChange({ collection, before, after }) {
  */
 export async function undoAgentChange(change, { listRecords, writeRecords }) {
   const { collection, writes } = getSubjectWrites(change);
-  const inUseFlags = await Promise.all(writes.map((write) => isWriteInUse(write, listRecords)));
-  if (inUseFlags.includes(true)) return { revertedCount: 0, changedCount: 0, isInUse: true };
+  for (const write of writes) {
+    if (await isWriteInUse(write, listRecords)) return { revertedCount: 0, changedCount: 0, isInUse: true };
+    if (await restoresOrphanedSet(write, listRecords)) return { revertedCount: 0, changedCount: 1, isInUse: false };
+  }
 
   const { records: writtenRecords } = await writeRecords(writes.map(createInverseChange));
   const records = await listRecords(collection, { ids: writes.map(({ after }) => after.id) });

@@ -1,15 +1,20 @@
-import { randomUUID } from 'node:crypto';
-import { createUserStorage, openJournal } from '@/storage';
 import { buildAgentChange, buildCreation, buildUpdate } from '../../test/support/agentBuilders.js';
-import { buildEntry, buildFood, buildRecord, buildWeighIn, NOW, TODAY } from '../../test/support/builders.js';
+import { buildEntry, buildFood, buildWeighIn, TODAY } from '../../test/support/builders.js';
 import { createMemoryStorage } from '../../test/support/memoryStorage.js';
+import { openTestJournal } from '../../test/support/testJournal.js';
+import {
+  buildExercise,
+  buildOneSlotProgram,
+  buildPrescription,
+  buildSession,
+  buildSetLog,
+} from '../../test/support/trainingBuilders.js';
 import { listRevertedIds, undoAgentChange } from './undoAgentChange.js';
 
 let journal;
 
 beforeEach(async () => {
-  const userStorage = createUserStorage(createMemoryStorage(), 'user');
-  journal = await openJournal({ userStorage, clock: { now: () => new Date(NOW) }, createId: randomUUID });
+  journal = await openTestJournal(createMemoryStorage());
 });
 
 function writeRecord(collection, fields) {
@@ -111,10 +116,8 @@ describe('a created food', () => {
   });
 });
 
-const buildSet = (fields) =>
-  buildRecord({ sessionId: 'session', exerciseId: 'dip', setIndex: 0, reps: 5, loadKg: 0, doneAt: NOW, ...fields });
-const session = buildRecord({ id: 'session', programDayId: null, date: TODAY, state: 'active', prescriptions: [] });
-const dipPrescription = { exerciseId: 'dip', sets: 3, reps: 5, loadKg: 0, incrementKg: 0, restSec: 90 };
+const session = buildSession({ id: 'session', programDayId: null, prescriptions: [] });
+const buildSet = (fields) => buildSetLog({ session, exerciseId: 'dip', ...fields });
 
 test.each([
   { laterExerciseId: 'dip', programDayId: 'push' },
@@ -123,7 +126,10 @@ test.each([
   'leaves programDayId $programDayId on a session with a remaining $laterExerciseId set',
   async ({ laterExerciseId, programDayId }) => {
     const change = await applyChange(
-      buildUpdate('sessions', session, { programDayId: 'push', prescriptions: [dipPrescription] }),
+      buildUpdate('sessions', session, {
+        programDayId: 'push',
+        prescriptions: [buildPrescription({ exerciseId: 'dip' })],
+      }),
       buildCreation('setLogs', buildSet()),
     );
     await writeRecord('setLogs', buildSet({ exerciseId: laterExerciseId }));
@@ -139,7 +145,7 @@ describe('the session and exercise created for a set', () => {
 
   beforeEach(async () => {
     change = await applyChange(
-      buildCreation('exercises', buildRecord({ id: 'dip', name: 'Dip' })),
+      buildCreation('exercises', buildExercise({ id: 'dip', name: 'Dip' })),
       buildCreation('sessions', session),
       buildCreation('setLogs', buildSet({ id: 'set' })),
     );
@@ -152,6 +158,14 @@ describe('the session and exercise created for a set', () => {
 
   test('are deleted with the set', async () => {
     expect(await listIdsAfterUndo()).toEqual([]);
+  });
+
+  test('once deleted, prevent the restoration of their deleted set', async () => {
+    const deletion = await applyChange(buildUpdate('setLogs', buildSet({ id: 'set' }), { deleted: true }));
+    await undoAgentChange(change, journal);
+
+    expect(await undoAgentChange(deletion, journal)).toEqual({ revertedCount: 0, changedCount: 1, isInUse: false });
+    expect(await listIds('setLogs')).toEqual([]);
   });
 
   test('are kept when the set was edited since', async () => {
@@ -170,8 +184,7 @@ describe('the session and exercise created for a set', () => {
   });
 
   test('keep the exercise when a program refers to it', async () => {
-    const dip = { ...dipPrescription, loadUpdatedAt: NOW };
-    await writeRecord('programs', { name: 'Push', active: true, days: [{ id: 'day', order: 0, exercises: [dip] }] });
+    await writeRecord('programs', buildOneSlotProgram({ exerciseId: 'dip' }));
 
     expect(await listIdsAfterUndo()).toEqual(['dip']);
   });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { retry } from 'es-toolkit';
 import { adminFirestore } from '../../dev/emulatorAdmin';
 import { SERVER_COLLECTIONS } from '../../functions/src/serverCollections';
 import { createEmulatorAccount, setServerNow } from '../support/emulatorAccount';
@@ -11,6 +10,7 @@ import {
   pairOAuthClient,
   requestPairingCode,
 } from '../support/oauthClient';
+import { waitUntil } from '../support/waitUntil';
 
 const INVALID_GRANT = { status: 400, body: { error: 'invalid_grant' } };
 const CONFIDENTIAL_CLIENT = { token_endpoint_auth_method: 'client_secret_post' };
@@ -175,12 +175,11 @@ describe('secrets', () => {
   async function readEmulatorLog() {
     const marker = randomUUID();
     await createCaller()(`/oauth/jwks?marker=${marker}`);
-    const readFlushedLog = async () => {
+    return waitUntil(async () => {
       const log = await readFile('firebase-debug.log', 'utf8');
       if (!log.includes(marker)) throw new Error(`firebase-debug.log does not contain the marker ${marker}`);
       return log;
-    };
-    return retry(readFlushedLog, { retries: 50, delay: 100 });
+    });
   }
 
   test('are not stored in clear', async () => {
