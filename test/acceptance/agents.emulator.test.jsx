@@ -35,7 +35,7 @@ test('a USDA food that only an agent has logged has its name and is editable off
   const app = await renderAppWithEmulators();
   const items = [{ foodId: 'fdc-173904', grams: 40 }];
   await postToolCall(await createLink(app), 'log_food', { requestId: 'oats-request', items });
-  const rowName = /oats.*, 40 g, 152 kcal, By agent$/i;
+  const rowName = /^Oats.*, 40 g, 152 kcal, By agent$/;
   await findEntryRow(rowName);
   await app.setOnline(false);
 
@@ -44,7 +44,7 @@ test('a USDA food that only an agent has logged has its name and is editable off
   await typeText('Amount', '100');
   await tapControl('Save');
 
-  expect(await findEntryRow(/oats.*, 100 g, 379 kcal/i)).toBeOnTheScreen();
+  expect(await findEntryRow(/^Oats.*, 100 g, 379 kcal/)).toBeOnTheScreen();
 });
 
 test('undoing an agent’s sets removes them and the session opened for them', async () => {
