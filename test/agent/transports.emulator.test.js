@@ -1,7 +1,8 @@
 import { AGENT_ORIGIN } from '../../dev/emulatorSettings';
-import { connectMcpClient, getMcpToolResult, getToolResult, MCP_REVISIONS, postToolCall } from '../support/agentClient';
+import { getToolResult, postToolCall } from '../support/agentClient';
 import { TODAY, YESTERDAY } from '../support/builders';
 import { createEmulatorAccount } from '../support/emulatorAccount';
+import { connectMcpClient, getMcpToolResult, MCP_REVISIONS } from '../support/mcpClient';
 import { buildProgram } from '../support/trainingBuilders';
 
 const READ_TOOL_NAMES = ['search_food', 'get_day', 'get_trends', 'get_program', 'get_reviews'];
