@@ -41,3 +41,4 @@ export const {
 });
 
 export const setClock = onRequest({ cors: [/^http:\/\/(localhost|127\.0\.0\.1):\d+$/] }, handleClockRequest);
+export { readOneDocument } from './benchFunctions.js';
