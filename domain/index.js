@@ -10,6 +10,7 @@ export * from './limits.js';
 export * from './nutrition/index.js';
 export * from './records/index.js';
 export * from './review/index.js';
+export * from './subscription/index.js';
 export * from './targets/index.js';
 export * from './training/index.js';
 export * from './units/index.js';
