@@ -64,7 +64,8 @@ async function readExternalSamples({ cursor, since }) {
   const externalSamples = samples
     .filter((sample) => !isOwnSample(sample))
     .map(({ uuid, quantity, startDate }) => ({ id: uuid, kg: quantity, instant: startDate }));
-  return { samples: externalSamples, cursor: newAnchor };
+  // An empty result can mean that reading is denied. Advancing then would skip samples that a later grant reveals.
+  return { samples: externalSamples, cursor: externalSamples.length > 0 ? newAnchor : cursor };
 }
 
 export function createHealthStore() {
