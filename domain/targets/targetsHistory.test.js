@@ -1,4 +1,4 @@
-import { findTargetsForDate } from './targetsHistory.js';
+import { findTargetsForDate, selectTargetsFrom } from './targetsHistory.js';
 
 const TARGETS_HISTORY = [
   { effectiveFrom: '2027-01-11', kcal: 2150 },
@@ -15,4 +15,11 @@ test.each([
 
 test('returns null without targets', () => {
   expect(findTargetsForDate([], '2027-01-10')).toBeNull();
+});
+
+test.each([
+  ['2027-01-10', [2150, 2300]],
+  ['2027-01-11', [2150]],
+])('selects the targets in force on or after %s', (fromDate, expectedKcalValues) => {
+  expect(selectTargetsFrom(TARGETS_HISTORY, fromDate).map(({ kcal }) => kcal)).toEqual(expectedKcalValues);
 });

@@ -1,0 +1,159 @@
+import { listDates, shiftDate } from '@plateline/domain';
+import { screen } from '@testing-library/react-native';
+import { buildQuickAdd, buildTargets, buildWeighIn, TODAY, YESTERDAY } from '../../../../test/support/builders';
+import { renderApp } from '../../../../test/support/renderApp';
+import { setTimeZone } from '../../../../test/support/timeZone';
+import { openTab, tapControl } from '../../../../test/support/userActions';
+import { saveWeight } from '../../../../test/support/weighInSheet';
+
+/** 2,750 kcal and 80 kg on each of the `dayCount` days before today. */
+function buildSteadyRecords(dayCount) {
+  const days = listDates(shiftDate(TODAY, -dayCount), YESTERDAY).map((date) => ({
+    date,
+    updatedAt: `${date}T12:00:00Z`,
+  }));
+  return { foodEntries: days.map((day) => buildQuickAdd({ ...day, kcal: 2750 })), weighIns: days.map(buildWeighIn) };
+}
+
+async function openTrends(records, options) {
+  const phone = await renderApp({ records, ...options });
+  await openTab('Trends');
+  return phone;
+}
+
+const findChart = (name) => screen.findByRole('image', { name });
+
+describe('targets', () => {
+  test('names what is missing after 9 days', async () => {
+    await openTrends(buildSteadyRecords(9));
+
+    expect(await screen.findByText(/^Collecting data: 9\/14 days, 9\/10 fully logged days/)).toBeOnTheScreen();
+    expect(screen.getByText('No energy balance yet')).toBeOnTheScreen();
+  });
+
+  test('shows the adaptive targets beside the current ones', async () => {
+    await openTrends({ ...buildSteadyRecords(28), targets: [buildTargets({ kcal: 2000, proteinG: 150 })] });
+
+    expect(await screen.findByLabelText('Adaptive: 2,200 kcal, 144 g protein, As of today')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Current: 2,000 kcal, 150 g protein, Provisional')).toBeOnTheScreen();
+  });
+
+  test('announces targets that are not yet in force', async () => {
+    await openTrends({ targets: [buildTargets(), buildTargets({ effectiveFrom: '2027-01-13', kcal: 2050 })] });
+
+    expect(await screen.findByText('From Wednesday: 2,050 kcal and 144 g protein')).toBeOnTheScreen();
+  });
+
+  test('explains the estimate term by term', async () => {
+    const records = buildSteadyRecords(28);
+    await openTrends({ ...records, weighIns: [...records.weighIns, buildWeighIn({ kg: 78 })] });
+
+    await tapControl('How this is worked out');
+
+    expect(await screen.findByLabelText('Your adaptive target')).toHaveTextContent(
+      /2,750.*−0.2 kg since 15 Dec.*\+55.*2,805.*−550.*2,255/,
+    );
+  });
+});
+
+describe('the weight chart', () => {
+  test('starts from its empty state', async () => {
+    await openTrends();
+    await screen.findByText('No weight trend yet');
+
+    await saveWeight('80');
+
+    expect(await findChart('Weight chart. 12 Jan: 80 kg, trend 80 kg.')).toBeOnTheScreen();
+  });
+
+  test('marks an outlier and keeps it out of the trend', async () => {
+    await openTrends({ weighIns: [...buildSteadyRecords(3).weighIns, buildWeighIn({ kg: 176 })] });
+
+    expect(await findChart(/12 Jan: 176 kg \(outlier\)\.$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Trend: 80 kg, Moving average')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Latest: 176 kg, Today, an outlier')).toBeOnTheScreen();
+  });
+
+  test('shows older weigh-ins in a longer period, in the user’s unit', async () => {
+    await openTrends({ weighIns: [buildWeighIn({ date: '2026-11-02' })] }, { profile: { units: 'lb' } });
+
+    await tapControl('3 months', 'radio');
+
+    expect(await findChart('Weight chart. 2 Nov: 176.37 lb, trend 176.4 lb.')).toBeOnTheScreen();
+  });
+});
+
+test('updates the energy balance when a weigh-in arrives', async () => {
+  const { server } = await openTrends(buildSteadyRecords(28));
+  await findChart('Energy balance chart. Eating 2,750, burning about 2,750 kcal a day.');
+
+  await server.writeRecord('weighIns', buildWeighIn({ kg: 78 }));
+
+  expect(await findChart(/burning about 2,805 kcal/)).toBeOnTheScreen();
+  expect(screen.getByText('−55 kcal a day')).toBeOnTheScreen();
+});
+
+describe('the calorie chart', () => {
+  test.each(['Europe/Berlin', 'America/Los_Angeles'])('shows a partial day on its own date in %s', async (zone) => {
+    setTimeZone(zone);
+
+    await openTrends({ foodEntries: [buildQuickAdd({ date: '2027-01-11', kcal: 900 })] });
+
+    expect(await findChart(/\. 11 Jan: 900 kcal, not counted\.$/)).toBeOnTheScreen();
+  });
+
+  test('covers 8 March to 4 April across the daylight-saving change', async () => {
+    const foodEntries = ['2027-03-07', '2027-03-08'].map((date) => buildQuickAdd({ date, kcal: 2000 }));
+
+    await openTrends({ foodEntries }, { now: '2027-04-04T08:00Z' });
+
+    expect(await findChart('Calories chart. Target 2,200 kcal from 8 Mar. 8 Mar: 2,000 kcal.')).toBeOnTheScreen();
+  });
+
+  test('compares each day with the target of its date', async () => {
+    await openTrends({
+      foodEntries: ['2027-01-10', '2027-01-11'].map((date) => buildQuickAdd({ date, kcal: 2300 })),
+      targets: [
+        buildTargets({ effectiveFrom: '2027-01-04', kcal: 2300 }),
+        buildTargets({ effectiveFrom: '2027-01-11', kcal: 2150 }),
+      ],
+    });
+
+    expect(await findChart(/Target 2,300 kcal from 16 Dec\. Target 2,150 kcal from 11 Jan\./)).toBeOnTheScreen();
+    expect(screen.getByText('+75 kcal vs target')).toBeOnTheScreen();
+  });
+
+  test('follows a deletion and its Undo', async () => {
+    await openTrends({ foodEntries: [300, 500, 700].map((kcal) => buildQuickAdd({ kcal })) });
+    await openTab('Today');
+    await tapControl('Quick add, 500 kcal');
+    await tapControl('Delete');
+    await openTab('Trends');
+    await findChart(/12 Jan: 1,000 kcal so far/);
+
+    await tapControl('Undo');
+
+    expect(await findChart(/12 Jan: 1,500 kcal so far/)).toBeOnTheScreen();
+  });
+});
+
+test('reads no entries older than 28 days and no weigh-ins older than 180', async () => {
+  const { services, restartApp } = await renderApp({ records: buildSteadyRecords(240) });
+  await restartApp();
+  const multiGet = jest.spyOn(services.storage, 'multiGet');
+
+  await openTab('Trends');
+  await findChart(/^Energy balance chart/);
+
+  const readKeys = multiGet.mock.calls.flat(2).map((key) => key.split('/records/')[1] ?? '');
+  expect(readKeys.filter((key) => key.startsWith('weighIns')).sort()[0]).toBe('weighIns/2026-07');
+  expect(readKeys.filter((key) => key.startsWith('foodEntries') && key < 'foodEntries/2026-12-15')).toEqual([]);
+});
+
+test.each(['Weekly reviews', 'Connect agent', 'Settings'])('opens %s', async (name) => {
+  await openTrends();
+
+  await tapControl(name);
+
+  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+});
