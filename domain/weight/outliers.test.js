@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildWeights, getDateOfDay } from '../../test/support/weightHistory.js';
 import { countDaysBetween } from '../calendar/dates.js';
 import { findConflictingWeighIn, markOutliers } from './outliers.js';

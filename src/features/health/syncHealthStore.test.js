@@ -1,51 +1,12 @@
-import { createControls } from '../../../dev/standIns/controls';
-import { createFakeHealthStore } from '../../../dev/standIns/healthStore';
-import { buildAccountRecords, buildWeighIn } from '../../../test/support/builders';
-import { createMemoryServer } from '../../../test/support/memoryServer';
-import { startPhone } from '../../../test/support/simulatedPhone';
-import { fixedClock as clock, storeRecords, waitUntilIdle } from '../../../test/support/testJournal';
-import { CHANGE_LOG_NAME, syncHealthStore } from './syncHealthStore';
+import { buildWeighIn } from '../../../test/support/builders';
+import { createHealthServer, startHealthPhone } from '../../../test/support/healthPhone';
+import { waitUntilIdle } from '../../../test/support/testJournal';
+import { CHANGE_LOG_NAME } from './syncHealthStore';
 
 const SCALE_SAMPLE = { id: 'A1', kg: 79.5, instant: new Date('2027-01-11T06:00Z') };
-const phones = [];
-
-afterEach(() => Promise.all(phones.splice(0).map((phone) => phone.stop())));
-
-function createServer(weighIns = []) {
-  const records = buildAccountRecords({ userId: 'user', profile: { healthSync: true }, records: { weighIns } });
-  return createMemoryServer({ clock, records });
-}
-
-/** Starts a phone and runs one health sync. Passing a stopped phone restarts it. */
-async function startHealthPhone({
-  server = createServer(),
-  storage,
-  controls = createControls(),
-  healthStore = createFakeHealthStore({ controls }),
-} = {}) {
-  const phone = await startPhone({ remote: server.remote, storage });
-  phones.push(phone);
-
-  async function syncHealth() {
-    await waitUntilIdle();
-    await syncHealthStore({ journal: phone.journal, healthStore, clock });
-    await waitUntilIdle();
-  }
-  await syncHealth();
-
-  return {
-    ...phone,
-    server,
-    controls,
-    healthStore,
-    syncHealth,
-    writeWeighIn: (fields) => storeRecords(phone.journal, 'weighIns', [fields]),
-    listSampleWeights: () => healthStore.listSamples().map(({ kg }) => kg),
-  };
-}
 
 const startWithWeighIn = (fields) =>
-  startHealthPhone({ server: createServer([buildWeighIn({ id: 'first', ...fields })]) });
+  startHealthPhone({ server: createHealthServer([buildWeighIn({ id: 'first', ...fields })]) });
 
 /** Runs `callback` after the store has saved the next samples and before their ids are returned. */
 function interruptNextSave({ healthStore }, callback) {
@@ -168,7 +129,7 @@ describe('export', () => {
       buildWeighIn({ date: '2024-03-01', healthSampleId: 'old' }),
       buildWeighIn({ healthSampleId: 'recent', updatedAt: '2027-01-12T06:00:00Z' }),
     ];
-    const phone = await startHealthPhone({ server: createServer(weighIns) });
+    const phone = await startHealthPhone({ server: createHealthServer(weighIns) });
     await phone.stop();
     const multiGet = jest.spyOn(phone.storage, 'multiGet');
 

@@ -4,7 +4,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { StyleSheet, Text, View } from 'react-native';
 import { Card, Pill } from '@/shared/components';
-import { layoutStyles, textStyles } from '@/shared/theme';
+import { layoutStyles, spacing, textStyles } from '@/shared/theme';
 
 function ChangePill({ value, decimalCount = 0, unit, color }) {
   const directionIcon = value > 0 ? ArrowUp : ArrowDown;
@@ -37,5 +37,5 @@ export function ChartCard({ title, summary, change, children }) {
 }
 
 const styles = StyleSheet.create({
-  header: { ...layoutStyles.row, flexWrap: 'wrap', justifyContent: 'space-between', marginBottom: 2 },
+  header: { ...layoutStyles.row, flexWrap: 'wrap', justifyContent: 'space-between', marginBottom: spacing.xs },
 });

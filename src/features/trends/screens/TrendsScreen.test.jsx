@@ -150,10 +150,14 @@ test('reads no entries older than 28 days and no weigh-ins older than 180', asyn
   expect(readKeys.filter((key) => key.startsWith('foodEntries') && key < 'foodEntries/2026-12-15')).toEqual([]);
 });
 
-test.each(['Weekly reviews', 'Connect agent', 'Settings'])('opens %s', async (name) => {
+test.each([
+  ['Weekly reviews', 'Weekly reviews'],
+  ['Connect agent', 'Agents'],
+  ['Settings', 'Settings'],
+])('the button %s opens the screen %s', async (name, expectedTitle) => {
   await openTrends();
 
   await tapControl(name);
 
-  expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });

@@ -20,9 +20,8 @@ export function DayWeightRow({ date }) {
       {weighIn ? (
         <ListRow
           icon={Weight}
-          title="Weight"
-          subtitle={records.length > 1 && `Last of ${records.length}`}
-          value={formatMass(weighIn.kg, units)}
+          title={formatMass(weighIn.kg, units)}
+          subtitle={records.length > 1 ? `Last of ${records.length} weigh-ins` : `Weighed at ${weighIn.time}`}
           label={`Weight, ${formatMass(weighIn.kg, units)}`}
           accessory={
             <IconButton

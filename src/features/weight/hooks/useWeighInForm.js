@@ -13,11 +13,11 @@ import {
 } from '@plateline/domain';
 import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useJournalWrite, useProfile, useSchemaForm } from '@/shared/hooks';
 import { useJournal, useServices } from '@/shared/state';
-import { useErrorBoundary } from 'react-error-boundary';
 
 function createFormSchema(units) {
   const kg = createMassInputSchema({ label: 'Weight', rangeKg: LIMITS.weightKg, units });
