@@ -7,6 +7,7 @@ import {
   buildSession,
   buildSetLog,
   buildSlot,
+  buildTrainingHistory,
   SQUAT_ID,
 } from '../support/trainingBuilders';
 import { buildSetInput, createLocalAgent, setNow } from './localAgent';
@@ -49,6 +50,19 @@ describe('log_set', () => {
 
     expect(await agent.journal.listRecords('sessions')).toMatchObject([{ date: TODAY, programDayId, state: 'active' }]);
   });
+
+  test.each(['done', 'active'])(
+    'prescribes the raised load after a complete session that was left %s',
+    async (state) => {
+      const history = buildTrainingHistory([{ date: YESTERDAY, state, sets: Array(3).fill([100, 5]) }]);
+      const agent = await createLifter({ records: history });
+
+      const { sets } = await agent.call('log_set', buildSetInput());
+
+      const { prescriptions } = await agent.journal.getRecord('sessions', sets[0].sessionId);
+      expect(prescriptions).toMatchObject([{ loadKg: 102.5 }, { loadKg: 60 }]);
+    },
+  );
 
   test('continues a session that the app started, without changing it', async () => {
     const session = buildSession({ date: TODAY, state: 'active', programDayId: null, prescriptions: [] });

@@ -1,3 +1,4 @@
+import { attemptAsync } from 'es-toolkit';
 import { HttpsError } from 'firebase-functions/https';
 import { createServerJournal } from '../journal/serverJournal.js';
 import { consumeRateLimit } from '../rateLimit.js';
@@ -25,14 +26,16 @@ export function createAuthentication(dependencies, findAccessToken) {
 
     const { userId, linkId } = grant;
     const context = { ...dependencies, userId, journal: createServerJournal({ ...dependencies, userId }) };
-    const link = await findActiveLink(context.journal, linkId);
-    if (!link) throw new HttpsError('unauthenticated', INVALID_TOKEN_MESSAGE);
-
-    await Promise.all([
-      consumeRateLimit(context, { key: `agentLink/${linkId}`, ...LINK_RATE_LIMIT }),
-      updateLastSeen(context, link),
+    const [link, profile, [rateLimitError]] = await Promise.all([
+      findActiveLink(context.journal, linkId),
+      context.journal.getRecord('profile', userId),
+      attemptAsync(() => consumeRateLimit(context, { key: `agentLink/${linkId}`, ...LINK_RATE_LIMIT })),
     ]);
-    response.locals.toolContext = { ...context, caller: { origin: 'agent', access: link.access, linkId } };
+    if (!link) throw new HttpsError('unauthenticated', INVALID_TOKEN_MESSAGE);
+    if (rateLimitError) throw rateLimitError;
+
+    await updateLastSeen(context, link);
+    response.locals.toolContext = { ...context, profile, caller: { origin: 'agent', access: link.access, linkId } };
     next();
   };
 }

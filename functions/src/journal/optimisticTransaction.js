@@ -1,5 +1,6 @@
 import { random, retry } from 'es-toolkit';
 import { GrpcStatus } from 'firebase-admin/firestore';
+import { createSnapshotFetcher } from './snapshotFetcher.js';
 
 const CONFLICT_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND];
 const MAX_RETRY_COUNT = 40;
@@ -14,13 +15,14 @@ const BACKOFF_STEP_MS = 25;
  * retries the aborted one only after about a second; here the retry starts within milliseconds.
  */
 export function runWithPreconditions(firestore, operation) {
+  const fetchLatestSnapshot = createSnapshotFetcher(firestore);
   let isCommitting = false;
 
   async function runAttempt(firestoreTransaction) {
     const updateTimesByPath = new Map();
 
     async function fetchSnapshot(referenceOrQuery) {
-      const snapshot = await referenceOrQuery.get();
+      const snapshot = await fetchLatestSnapshot(referenceOrQuery);
       for (const { ref, updateTime } of snapshot.docs ?? [snapshot]) {
         if (!updateTimesByPath.has(ref.path)) updateTimesByPath.set(ref.path, updateTime);
       }

@@ -13,13 +13,15 @@ export function readSessionSetLogs(reader, sessions) {
   return reader.listRecordsByField('setLogs', 'sessionId', sessionIds);
 }
 
-/**
- * Resolves to `{ program, sessions, setLogs }`: the active program or null, and the history up to `toDate` that its
- * progression needs. `reader` is a journal or a transaction.
- */
-export async function readTraining(reader, toDate) {
+/** Resolves to `{ program, sessions }`: the active program or null, and the sessions up to `toDate` that it needs. */
+export async function readProgramSessions(reader, toDate) {
   const program = findActiveProgram(await reader.listRecords('programs', (query) => query.where('active', '==', true)));
   const latestSessions = await readLatestSessions({ reader, program, toDate, limit: SESSION_READ_LIMITS[0] });
-  const sessions = selectRelevantSessions({ program, sessions: latestSessions });
+  return { program, sessions: selectRelevantSessions({ program, sessions: latestSessions }) };
+}
+
+/** Resolves to the result of `readProgramSessions` with the `setLogs`. `reader` is a journal or a transaction. */
+export async function readTraining(reader, toDate) {
+  const { program, sessions } = await readProgramSessions(reader, toDate);
   return { program, sessions, setLogs: await readSessionSetLogs(reader, sessions) };
 }

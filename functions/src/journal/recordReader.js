@@ -1,6 +1,5 @@
 import { DATE_FIELDS, idSchema, RECORD_SCHEMAS, shiftDate } from '@plateline/domain';
-import { chunk, uniq } from 'es-toolkit';
-import { FieldPath } from 'firebase-admin/firestore';
+import { chunk, compact, uniq } from 'es-toolkit';
 import { HttpsError } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
 import { DELETED_USERS_COLLECTION } from '../serverCollections.js';
@@ -20,15 +19,11 @@ function parseLiveDocuments(collection, documents) {
   return documents.map((document) => parseDocument(collection, document)).filter((record) => record && !record.deleted);
 }
 
-function isValidId(id) {
-  return idSchema.safeParse(id).success;
-}
-
 /** Reads one user's records. `fetchSnapshot(referenceOrQuery)` reads either directly or within a transaction. */
 export function createRecordReader(userReference, fetchSnapshot) {
   /** Resolves to the record, its tombstone or null. An `id` that is not a single path segment matches nothing. */
   async function getVersion(collection, id) {
-    if (!isValidId(id)) return null;
+    if (!idSchema.safeParse(id).success) return null;
     return parseDocument(collection, await fetchSnapshot(getRecordReference(userReference, collection, id)));
   }
 
@@ -80,8 +75,8 @@ export function createRecordReader(userReference, fetchSnapshot) {
     return (await Promise.all(pages)).flat();
   }
 
-  function listRecordsById(collection, ids) {
-    return listRecordsByField(collection, FieldPath.documentId(), ids.filter(isValidId));
+  async function listRecordsById(collection, ids) {
+    return compact(await Promise.all(uniq(ids).map((id) => getRecord(collection, id))));
   }
 
   async function isUserDeleted() {

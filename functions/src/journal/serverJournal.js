@@ -4,13 +4,14 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { runWithPreconditions } from './optimisticTransaction.js';
 import { createRecordReader } from './recordReader.js';
 import { getRecordReference, getUserReference } from './references.js';
+import { createSnapshotFetcher } from './snapshotFetcher.js';
 
 export const SERVER_WRITER_ID = 'server';
 
 /** One user's journal on the server. Every server write to it is a `writeRecord` in one of its transactions. */
 export function createServerJournal({ firestore, clock, userId }) {
   const userReference = getUserReference(firestore, userId);
-  const directReader = createRecordReader(userReference, (source) => source.get());
+  const directReader = createRecordReader(userReference, createSnapshotFetcher(firestore));
 
   function createRecordWriter(writeDocument) {
     // Consecutive milliseconds make `createdAt` keep the order of the writes.

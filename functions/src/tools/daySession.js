@@ -1,12 +1,14 @@
 import {
   createSessionFields,
+  findNextProgramDay,
   findOpenSession,
-  planNextWorkout,
+  listSlotSessions,
+  planWorkout,
   shiftDate,
   sortSessionsNewestFirst,
 } from '@plateline/domain';
-import { pick } from 'es-toolkit';
-import { readSessionSetLogs, readTraining } from '../journal/readTraining.js';
+import { difference, pick } from 'es-toolkit';
+import { readProgramSessions, readSessionSetLogs } from '../journal/readTraining.js';
 import { SERVER_WRITER_ID } from '../journal/serverJournal.js';
 
 /** Resolves to `{ session, setLogs }`, where `session` is null if `date` has none. */
@@ -27,8 +29,16 @@ async function findDaySession({ date, exerciseId, isDateGiven }, { today, now },
 
 /** Resolves to the next workout of the active program if it has the exercise, else to null. */
 async function findNextWorkout({ date, exerciseId }, { profile, today, now }, reader) {
-  const workout = planNextWorkout({ ...(await readTraining(reader, date)), units: profile.units, today, now });
-  return workout?.exercises.some(({ prescription }) => prescription.exerciseId === exerciseId) ? workout : null;
+  // Only the sets of unfinished sessions decide which day is next, and only those of that day's slots decide its loads.
+  const { program, sessions } = await readProgramSessions(reader, date);
+  const activeSessions = sessions.filter(({ state }) => state === 'active');
+  const activeSetLogs = await readSessionSetLogs(reader, activeSessions);
+  const day = findNextProgramDay({ program, sessions, setLogs: activeSetLogs, today, now });
+  if (!day?.exercises.some((slot) => slot.exerciseId === exerciseId)) return null;
+
+  const slotSessions = day.exercises.flatMap((slot) => listSlotSessions(slot, sessions));
+  const setLogs = [...activeSetLogs, ...(await readSessionSetLogs(reader, difference(slotSessions, activeSessions)))];
+  return planWorkout({ program, sessions, setLogs, units: profile.units, today, now }, day);
 }
 
 /**

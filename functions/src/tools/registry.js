@@ -78,7 +78,7 @@ export function assertToolAllowed(tool, access) {
  * `{ collection, id, isCreated, isDeleted }` for each record written. A refusal is an HttpsError whose message is
  * meant for the model.
  *
- * `context` is a callable's context plus `caller`, one of:
+ * `context` is a callable's context, with `profile` if that has been read, plus `caller`, one of:
  * - `{ origin: 'agent', access, linkId }`, whose writes also store an AgentChange;
  * - `{ origin: 'coach', access: 'write', sentAt, ignoresRetryArguments }`. The Date `sentAt` replaces the clock as the
  *   basis of "today" and "now". With `ignoresRetryArguments`, a known `requestId` returns its first outcome even if
@@ -94,7 +94,7 @@ export async function callTool(name, rawInput, context) {
   assertToolAllowed(tool, caller.access);
   const input = parseInput(tool.inputSchema, rawInput);
 
-  const profile = await journal.getProfile();
+  const profile = context.profile ?? (await journal.getProfile());
   const now = caller.sentAt ?? clock.now();
   const { date: today, time } = toUserDateTime(now, profile.tz);
   const toolContext = { ...context, profile, now, today, time };
