@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildDayStatus, buildTargets, buildWeighIn } from '../../test/support/builders.js';
 import { buildDayEntries, buildReview, reviewJournal } from '../../test/support/reviewBuilders.js';
 import { buildPrescription, buildProgram, buildTrainingHistory } from '../../test/support/trainingBuilders.js';

@@ -2,8 +2,8 @@ import { groupBy, maxBy, medianBy, minBy, sumBy } from 'es-toolkit';
 import { calculateNutrients } from '../nutrition/macros.js';
 import { EVENING_START_TIME } from '../targets/dailyIntakes.js';
 import { formatNumber } from '../units/formatting.js';
-import { shortenFoodName } from './names.js';
 import { calculateShortfallKcal, calculateSurplusKcal, roundToStep } from './kcalGaps.js';
+import { shortenFoodName } from './names.js';
 
 const DAY_PARTS = [
   { name: 'late nights', fromTime: '00:00' },

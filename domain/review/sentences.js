@@ -5,8 +5,8 @@ import { EVENING_START_TIME } from '../targets/dailyIntakes.js';
 import { KCAL_PER_KG } from '../targets/expenditure.js';
 import { convertFromKg } from '../units/conversions.js';
 import { formatMass, formatNumber } from '../units/formatting.js';
-import { toMidSentenceCase } from './names.js';
 import { calculateShortfallKcal, calculateSurplusKcal } from './kcalGaps.js';
+import { toMidSentenceCase } from './names.js';
 
 const MAX_NAMED_DAY_COUNT = 3;
 const FLOOR_KCAL = LIMITS.targetKcal.min;
