@@ -1,10 +1,5 @@
-import {
-  COACH_ENTITLEMENT_ID,
-  createReview,
-  getDueWeekStart,
-  hasCoachAccess,
-  isWeekReviewable,
-} from '@plateline/domain';
+import { createReview, getDueWeekStart, isWeekReviewable } from '@plateline/domain';
+import { checkCoachAccess } from '../billing/entitlement.js';
 import { toUserDateTime } from '../userTime.js';
 import { readEarliestDate, readLoggedRecords, readPlan } from './reviewRecords.js';
 import { rewordChange } from './rewordChange.js';
@@ -27,14 +22,13 @@ function commitReview(journal, { input, sentences }) {
   });
 }
 
-async function rewordForSubscriber({ journal, languageModel }, input) {
-  const entitlement = await journal.getRecord('entitlements', COACH_ENTITLEMENT_ID);
-  if (!hasCoachAccess(entitlement, input.now)) return new Map();
-  const plan = await readPlan(journal, input.weekStart);
+async function rewordForSubscriber(context, input) {
+  if (!(await checkCoachAccess(context))) return new Map();
+  const plan = await readPlan(context.journal, input.weekStart);
   if (!canReviewWeek(plan, input.weekStart)) return new Map();
 
   const { review } = createReview({ ...input, ...plan });
-  return new Map([[review.change, await rewordChange(languageModel, review)]]);
+  return new Map([[review.change, await rewordChange(context.languageModel, review)]]);
 }
 
 /**
