@@ -1,15 +1,18 @@
-import { COACH_ENTITLEMENT_ID, hasCoachAccess } from '@plateline/domain';
+import { COACH_ENTITLEMENT_ID, hasCoachAccess, isEntitlementStale } from '@plateline/domain';
 import { addHours } from 'date-fns/addHours';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { isEqual } from 'es-toolkit';
 import { HttpsError } from 'firebase-functions/https';
 import { fetchSubscription } from './fetchSubscription.js';
 import { getStoreAccountReference, ownsSubscription, readStoreAccount } from './storeAccount.js';
 
 const OUTAGE_GRACE_HOURS = 72;
+const MIN_RECHECK_INTERVAL_SECONDS = 60;
 
-function isEntitlementStale(entitlement, now) {
-  if (!entitlement) return false;
-  return !hasCoachAccess(entitlement, now) || now > addHours(entitlement.updatedAt, 24);
+// An expired entitlement is always stale, so without the interval every refused call would reach the store.
+function isRecheckDue(entitlement, now) {
+  if (!isEntitlementStale(entitlement, now)) return false;
+  return entitlement.coach || differenceInSeconds(now, entitlement.updatedAt) >= MIN_RECHECK_INTERVAL_SECONDS;
 }
 
 function readEntitlement(reader) {
@@ -46,7 +49,7 @@ function applyOutageGrace(context) {
 /** Resolves to the entitlement or null, after checking a stale one with the store. A store failure does not reject. */
 export async function getCurrentEntitlement(context) {
   const entitlement = await readEntitlement(context.journal);
-  if (!isEntitlementStale(entitlement, context.clock.now())) return entitlement;
+  if (!isRecheckDue(entitlement, context.clock.now())) return entitlement;
   const storeAccount = await readStoreAccount(context);
   if (!storeAccount?.purchase) return entitlement;
 
@@ -57,7 +60,6 @@ export async function getCurrentEntitlement(context) {
     return await saveSubscription(context, isOwned ? subscription : { purchase, state: 'expired', expiresAt: null });
   } catch (error) {
     if (error.code === 'unavailable') return applyOutageGrace(context);
-    if (error.code === 'resource-exhausted') return entitlement;
     throw error;
   }
 }

@@ -1,19 +1,16 @@
 import { withTimeout } from 'es-toolkit';
 import { HttpsError } from 'firebase-functions/https';
 import { error as logError } from 'firebase-functions/logger';
-import { consumeRateLimit } from '../rateLimit.js';
 
 const STORE_TIMEOUT_MS = 10_000;
-const STORE_RATE_LIMIT = { limit: 60, windowSeconds: 3600 };
 
 /**
  * Resolves to the store's current `{ purchase, accountToken, state, expiresAt }`, or to null when `purchaseId` is not a
  * paid coach subscription. `state` is 'trial', 'active' or 'expired'. Throws unavailable when the store request fails.
  */
-export async function fetchSubscription(context, { store, purchaseId }) {
-  await consumeRateLimit(context, { key: `store/${context.userId}`, ...STORE_RATE_LIMIT });
+export async function fetchSubscription({ purchaseVerifiers }, { store, purchaseId }) {
   try {
-    return await withTimeout(() => context.purchaseVerifiers[store](purchaseId), STORE_TIMEOUT_MS);
+    return await withTimeout(() => purchaseVerifiers[store](purchaseId), STORE_TIMEOUT_MS);
   } catch (error) {
     logError(`The subscription request to store "${store}" failed`, error);
     throw new HttpsError('unavailable', `The subscription request to store "${store}" failed.`);

@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { isEqual } from 'es-toolkit';
 import { SERVER_COLLECTIONS } from '../serverCollections.js';
 
-// A store account is `{ userId, accountToken, purchase }`. `accountToken` is the UUID that both stores attach to this
-// user's purchases, and `purchase` is the `{ store, purchaseId }` behind the entitlement, or null.
+// A store account is `{ userId, accountToken, purchase, paidUntil }`. `accountToken` is the UUID that both stores attach
+// to this user's purchases. `purchase` is the `{ store, purchaseId }` behind the entitlement and `paidUntil` its expiry
+// according to the store; both are null until a purchase is verified.
 
 export function getStoreAccountReference({ firestore, userId }) {
   return firestore.collection(SERVER_COLLECTIONS.storeAccounts).doc(userId);
@@ -10,6 +12,19 @@ export function getStoreAccountReference({ firestore, userId }) {
 
 export async function readStoreAccount(context) {
   return (await getStoreAccountReference(context).get()).data() ?? null;
+}
+
+export function ensureAccountToken(context) {
+  const accountReference = getStoreAccountReference(context);
+
+  return context.journal.runTransaction(async ({ firestoreTransaction }) => {
+    const snapshot = await firestoreTransaction.get(accountReference);
+    if (snapshot.exists) return snapshot.get('accountToken');
+
+    const storeAccount = { userId: context.userId, accountToken: randomUUID(), purchase: null, paidUntil: null };
+    firestoreTransaction.create(accountReference, storeAccount);
+    return storeAccount.accountToken;
+  });
 }
 
 /** Google Play names the account of a resubscription only until it is acknowledged; later the stored purchase decides. */
