@@ -1,10 +1,7 @@
-import { Screen } from '@/shared/components';
+import { PaywallScreen } from './screens/PaywallScreen';
 
-export function PaywallTabScreen() {
-  return <Screen title="Coach" />;
-}
-export const subscriptionScreens = {};
-export function usePurchaseSync() {}
-export function SubscriptionRow() {
-  return null;
-}
+export { SubscriptionRow } from './components/SubscriptionRow';
+export { usePurchaseSync } from './hooks/usePurchaseSync';
+export { PaywallTabScreen } from './screens/PaywallScreen';
+
+export const subscriptionScreens = { Paywall: PaywallScreen };

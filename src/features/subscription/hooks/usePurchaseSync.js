@@ -1,0 +1,47 @@
+import { isEntitlementStale } from '@plateline/domain';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useClockValue, useCoachAccess, useDeviceStatus } from '@/shared/hooks';
+import { useServices } from '@/shared/state';
+
+const FINISH_QUERY_KEY = ['finishPurchases'];
+const VERIFICATION_RETRY_INTERVAL_MS = 180_000;
+const RENEWAL_POLL_INTERVAL_MS = 30_000;
+
+function useUnfinishedPurchases(isEnabled) {
+  const { billing } = useServices();
+  const queryClient = useQueryClient();
+
+  useQuery({
+    queryKey: FINISH_QUERY_KEY,
+    queryFn: () => billing.finishPurchases(),
+    enabled: isEnabled,
+    refetchInterval: ({ state }) => state.data?.includes('unconfirmed') && VERIFICATION_RETRY_INTERVAL_MS,
+  });
+
+  useEffect(
+    () => billing.subscribeToPurchases(() => queryClient.invalidateQueries({ queryKey: FINISH_QUERY_KEY })),
+    [billing, queryClient],
+  );
+}
+
+function useEntitlementRecheck(isEnabled) {
+  const { billing } = useServices();
+  const { entitlement, hasAccess } = useCoachAccess();
+  const isStale = useClockValue((now) => isEntitlementStale(entitlement, now));
+  const isRenewalUnknown = Boolean(entitlement?.coach) && !hasAccess;
+
+  useQuery({
+    queryKey: ['entitlementRecheck'],
+    queryFn: () => billing.getEntitlement(),
+    enabled: isEnabled && isStale,
+    refetchInterval: isRenewalUnknown && RENEWAL_POLL_INTERVAL_MS,
+  });
+}
+
+/** Keeps the entitlement current at launch, on resume and on reconnection. The record itself arrives through sync. */
+export function usePurchaseSync() {
+  const { isOnline, isForeground } = useDeviceStatus();
+  useUnfinishedPurchases(isOnline && isForeground);
+  useEntitlementRecheck(isOnline && isForeground);
+}
