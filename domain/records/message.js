@@ -1,11 +1,36 @@
 import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH } from '../limits.js';
-import { createRecordSchema, idSchema } from './fields.js';
+import { createRecordSchema, dateSchema, idSchema, nameSchema } from './fields.js';
+
+const prefillSchema = z.object({
+  name: nameSchema,
+  basisGrams: z.number(),
+  kcal: z.number(),
+  proteinG: z.number().nullable(),
+  carbG: z.number().nullable(),
+  fatG: z.number().nullable(),
+});
+
+// A chip describes one write of the coach. The exception is 'proposed': values from a label photo, which are not saved.
+const chipSchema = z.object({
+  action: z.enum(['logged', 'changed', 'deleted', 'saved', 'proposed']),
+  title: z.string(),
+  detail: z.string(),
+  target: z.discriminatedUnion('kind', [
+    z.object({ kind: z.literal('day'), date: dateSchema, entryId: idSchema.nullable() }),
+    z.object({ kind: z.literal('weighIns') }),
+    z.object({ kind: z.literal('session'), sessionId: idSchema }),
+    z.object({ kind: z.literal('food'), foodId: idSchema }),
+    z.object({ kind: z.literal('label'), prefill: prefillSchema }),
+  ]),
+});
 
 export const messageSchema = createRecordSchema({
   role: z.enum(['user', 'coach']),
   text: z.string().max(MAX_MESSAGE_LENGTH),
+  // A file on the phone that sent the message. The server keeps no copy of the photo.
   photoUri: z.string().nullable(),
   createdEntryIds: z.array(idSchema),
+  chips: z.array(chipSchema).default([]),
   read: z.boolean(),
 });

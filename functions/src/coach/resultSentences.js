@@ -1,0 +1,63 @@
+import { formatCalendarDate, formatNumber } from '@plateline/domain';
+import { groupBy, upperFirst } from 'es-toolkit';
+
+const MAX_NAMED_CHIP_COUNT = 4;
+const REFUSAL_SENTENCE = 'I couldn’t do that, so could you check the details and tell me again?';
+const ACTION_VERBS = {
+  logged: 'logged',
+  changed: 'changed',
+  deleted: 'deleted',
+  saved: 'saved',
+  proposed: 'read the label of',
+};
+
+const listFormat = new Intl.ListFormat('en-GB');
+
+/** A sentence without its full stop, such as "Logged Oats (40 g, 152 kcal) and Weight (80 kg)". */
+export function describeChips(chips) {
+  if (chips.length > MAX_NAMED_CHIP_COUNT) return `Made the ${chips.length} changes below`;
+  const clauses = Object.entries(groupBy(chips, ({ action }) => action)).map(([action, actionChips]) => {
+    const subjects = actionChips.map(({ title, detail }) => `${title} (${detail})`);
+    return `${ACTION_VERBS[action]} ${listFormat.format(subjects)}`;
+  });
+  return upperFirst(clauses.join('; '));
+}
+
+function describeDay({ date, totals, targets }) {
+  const targetText = targets ? ` against a target of ${formatNumber(targets.kcal)}` : '';
+  return `Your total for ${formatCalendarDate(date)} is ${formatNumber(totals.kcal)} kcal${targetText}.`;
+}
+
+function describeSearch({ foods: [food] }) {
+  if (!food) return 'I couldn’t find that food, so what else could it be called?';
+  return `Do you mean ${food.name}, which has ${formatNumber(food.per100g.kcal)} kcal per 100 g?`;
+}
+
+function describeTrends({ trendText, tdeeKcal }) {
+  if (!trendText) return 'There are no recent weigh-ins to show a trend.';
+  const expenditureText = tdeeKcal ? ` and you use about ${formatNumber(tdeeKcal)} kcal a day` : '';
+  return `Your trend weight is ${trendText}${expenditureText}.`;
+}
+
+function describeProgram({ nextSession }) {
+  return nextSession ? `Your next workout is ${nextSession.name}.` : 'You have no active training program.';
+}
+
+function describeReviews({ reviews: [review] }) {
+  return review?.change ?? 'You have no weekly review yet.';
+}
+
+const RESULT_DESCRIBERS = {
+  get_day: describeDay,
+  search_food: describeSearch,
+  get_trends: describeTrends,
+  get_program: describeProgram,
+  get_reviews: describeReviews,
+};
+
+/** One sentence from the last of `calls`, none of which wrote a record. */
+export function describeLastCall(calls) {
+  const { name, result, refusal } = calls.at(-1);
+  if (refusal) return REFUSAL_SENTENCE;
+  return RESULT_DESCRIBERS[name]?.(result) ?? 'Your journal already says that.';
+}
