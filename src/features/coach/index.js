@@ -1,9 +1,3 @@
-import { Screen } from '@/shared/components';
-
-export function CoachChatScreen() {
-  return <Screen title="Coach" />;
-}
-export function useCoachDelivery() {}
-export function useUnreadMessageCount() {
-  return 0;
-}
+export { useCoachDelivery } from './hooks/useCoachDelivery';
+export { useUnreadMessageCount } from './hooks/useUnreadMessages';
+export { CoachChatScreen } from './screens/CoachChatScreen';

@@ -1,0 +1,59 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { Button, ConfirmSheet, Pill } from '@/shared/components';
+import { useDeviceStatus } from '@/shared/hooks';
+import { colors, spacing, textStyles } from '@/shared/theme';
+import { useMessageDelivery } from '../hooks/useCoachDelivery';
+import { PendingReplyBubble } from './MessageBubbles';
+
+const STATUS_PILLS = {
+  waiting: { icon: Clock, text: 'Waiting' },
+  refused: { icon: CircleAlert, text: 'Not sent', color: colors.danger },
+};
+
+/** Shown below a message that is still in the outbox. */
+export function DeliveryStatus({ message, isNextToSend }) {
+  const { isOnline } = useDeviceStatus();
+  const { isAwaitingReply, retryMessage, discardMessage } = useMessageDelivery(message);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const canRetry = message.status === 'refused' || (isNextToSend && isOnline);
+
+  function handleDiscard() {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
+  if (isAwaitingReply) return <PendingReplyBubble />;
+  return (
+    <View>
+      {message.reason && (
+        <Text role="alert" style={styles.reason}>
+          {message.reason}
+        </Text>
+      )}
+      <View style={styles.controls}>
+        <Pill {...STATUS_PILLS[message.status]} style={styles.pill} />
+        {canRetry && <Button isCompact variant="quiet" title="Try again" onPress={retryMessage} />}
+        <Button isCompact variant="quiet" title="Discard" onPress={handleDiscard} />
+      </View>
+      {isConfirming && (
+        <ConfirmSheet
+          isDestructive
+          title="Discard this message?"
+          message="The coach won’t answer it."
+          confirmLabel="Discard message"
+          onConfirm={discardMessage}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reason: { ...textStyles.secondary, color: colors.danger, textAlign: 'right' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  pill: { alignSelf: 'center', marginRight: spacing.xs },
+});

@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { useDeviceValue } from '@/shared/hooks';
+import { useJournal } from '@/shared/state';
+
+const OUTBOX_NAME = 'coachOutbox';
+const NO_MESSAGES = [];
+
+function createOutboxActions(journal) {
+  const updateOutbox = (getNextMessages) =>
+    journal.setDeviceValue(OUTBOX_NAME, getNextMessages(journal.getDeviceValue(OUTBOX_NAME) ?? NO_MESSAGES));
+
+  return {
+    addMessage: (fields) => updateOutbox((messages) => [...messages, { ...fields, status: 'waiting', reason: null }]),
+    setStatus: (id, status, reason = null) =>
+      updateOutbox((messages) =>
+        messages.map((message) => (message.id === id ? { ...message, status, reason } : message)),
+      ),
+    removeMessage: (id) => updateOutbox((messages) => messages.filter((message) => message.id !== id)),
+  };
+}
+
+/**
+ * The messages written on this phone that sync has not yet returned, oldest first. Each is
+ * `{ id, text, photoUri, sentAt, status, reason }`; `status` is 'waiting', 'delivered', or 'refused' with a `reason`.
+ */
+export function useOutbox() {
+  const journal = useJournal();
+  const [messages] = useDeviceValue(OUTBOX_NAME);
+  const actions = useMemo(() => createOutboxActions(journal), [journal]);
+  return { messages: messages ?? NO_MESSAGES, ...actions };
+}
