@@ -4,7 +4,9 @@ import { keyBy, range } from 'es-toolkit';
 import { listCatalogFoods } from '../functions/fdc/catalog.js';
 import { createSeedRecord } from './seedRecord.js';
 
-const FORGOTTEN_DINNER_PROBABILITY = 0.05;
+const FORGOTTEN_DINNER_PROBABILITY = 0.02;
+const FORGOTTEN_DINNER_WEEKDAYS = [2, 4];
+const MIN_HIGH_PROTEIN_G_PER_KCAL = 0.07;
 const WEEKEND_PORTION_FACTOR = 1.15;
 const VARIANT_WORDS =
   'organic light classic smoked spicy frozen roasted homemade mini wholegrain salted creamy crunchy rustic premium everyday'.split(
@@ -49,16 +51,25 @@ const MEALS = [
 const catalogFoods = listCatalogFoods();
 const foodsBySourceId = keyBy(catalogFoods, ({ sourceId }) => sourceId);
 
-/** About eight entries and 2,200 kcal. Now and then everything after lunch is missing from the log. */
-export function generateDayEntries({ date, random }) {
-  const loggedMeals = random() < FORGOTTEN_DINNER_PROBABILITY ? MEALS.slice(0, 2) : MEALS;
+function getPortionFactor({ per100g }, date, theme) {
   const dayFactor = [0, 6].includes(getWeekday(date)) ? WEEKEND_PORTION_FACTOR : 1;
+  if (theme !== 'lowProtein') return dayFactor;
+  return dayFactor * (per100g.proteinG / per100g.kcal >= MIN_HIGH_PROTEIN_G_PER_KCAL ? 0.6 : 1.25);
+}
+
+/** About eight entries and 2,200 kcal. Now and then everything after lunch is missing from the log. */
+export function generateDayEntries({ date, random, theme }) {
+  const isDinnerForgotten = theme
+    ? theme === 'forgottenDinners' && FORGOTTEN_DINNER_WEEKDAYS.includes(getWeekday(date))
+    : random() < FORGOTTEN_DINNER_PROBABILITY;
+  const loggedMeals = isDinnerForgotten ? MEALS.slice(0, 2) : MEALS;
 
   return loggedMeals.flatMap(({ time, menus }, mealIndex) => {
     const mealGroupId = `meal-${date}-${mealIndex}`;
     return Object.entries(menus[Math.floor(random() * menus.length)]).map(([sourceId, menuGrams]) => {
-      const grams = Math.round((menuGrams * dayFactor * (0.85 + random() * 0.3)) / 5) * 5;
-      const fields = createEntryFields({ food: foodsBySourceId[sourceId], grams, date, time, mealGroupId });
+      const food = foodsBySourceId[sourceId];
+      const grams = Math.round((menuGrams * getPortionFactor(food, date, theme) * (0.85 + random() * 0.3)) / 5) * 5;
+      const fields = createEntryFields({ food, grams, date, time, mealGroupId });
       return createSeedRecord(`entry-of-${mealGroupId}-${sourceId}`, fields, toLocalInstant(date, time));
     });
   });

@@ -4,6 +4,7 @@ import { generateDayEntries, generateSavedFoods } from './foodHistory.js';
 import { generatePastReviews } from './pastReviews.js';
 import { createSeedRecord } from './seedRecord.js';
 import { generateTrainingHistory } from './trainingHistory.js';
+import { createWeekThemes } from './weekThemes.js';
 
 const CURRENT_WEIGHT_KG = 80.5;
 const DAILY_CHANGE_KG = 0.06;
@@ -44,15 +45,18 @@ export function generateJournal({ userId, now, dayCount, savedFoodCount = 0, pro
   const dates = listDates(shiftDate(today, -dayCount), today);
   const createdAt = toLocalInstant(dates[0], '07:00');
   const onboarded = generateOnboardedJournal({ userId, createdAt, profile });
+  const getWeekTheme = createWeekThemes(now);
   const isPast = (record) => new Date(record.createdAt) <= now;
 
   const records = {
     ...onboarded,
     foods: generateSavedFoods({ savedFoodCount, createdAt }),
-    foodEntries: dates.flatMap((date) => generateDayEntries({ date, random })).filter(isPast),
+    foodEntries: dates
+      .flatMap((date) => generateDayEntries({ date, random, theme: getWeekTheme(date) }))
+      .filter(isPast),
     weighIns: generateWeighIns({ dates, random }).filter(isPast),
     dayStatuses: [],
-    ...generateTrainingHistory({ dates, random, units: onboarded.profile[0].units }),
+    ...generateTrainingHistory({ dates, random, getWeekTheme, units: onboarded.profile[0].units }),
   };
   return { ...records, ...generatePastReviews({ records, now }) };
 }

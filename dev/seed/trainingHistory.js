@@ -14,19 +14,22 @@ import { createSeedRecord } from './seedRecord.js';
 
 const TRAINING_WEEKDAYS = [1, 3, 5];
 const SET_DURATION_SEC = 40;
-const BAD_DAY_PROBABILITY = 0.08;
+const BAD_DAY_PROBABILITY = 0.02;
+const INITIAL_RESERVE_INCREMENT_COUNT = 9;
 
-// Strength starts at 1.4 times the starting load and levels off at 2.8 times, so loads stall, drop and rebuild.
-function getCapacityKg(startingLoadKg, trainedDayCount) {
-  return startingLoadKg * (2.8 - 1.4 * Math.exp(-trainedDayCount / 400));
+// Strength starts a few increments above the starting load and levels off, so loads rise, then stall, drop and rebuild.
+function getCapacityKg({ loadKg, incrementKg }, trainedDayCount) {
+  return loadKg * (2.2 - 1.2 * Math.exp(-trainedDayCount / 400)) + INITIAL_RESERVE_INCREMENT_COUNT * incrementKg;
 }
 
-function generateSetLogs({ session, day, trainedDayCount, random }) {
+function generateSetLogs({ session, day, trainedDayCount, random, theme }) {
   let doneAtMs = Date.parse(session.createdAt);
 
   return session.prescriptions.flatMap(({ exerciseId, sets, reps, loadKg, restSec }, slotIndex) => {
     const isShort =
-      loadKg > getCapacityKg(day.exercises[slotIndex].loadKg, trainedDayCount) || random() < BAD_DAY_PROBABILITY;
+      (theme === 'shortLift' && day.order === 0 && slotIndex === 0) ||
+      loadKg > getCapacityKg(day.exercises[slotIndex], trainedDayCount) ||
+      random() < BAD_DAY_PROBABILITY;
     return range(sets).map((setIndex) => {
       doneAtMs += (restSec + SET_DURATION_SEC) * 1000;
       const now = new Date(doneAtMs);
@@ -49,7 +52,7 @@ function generateSetLogs({ session, day, trainedDayCount, random }) {
  * Three sessions a week on `dates` (ascending) except the last, with loads from the real progression.
  * `random` returns a number in [0, 1). Returns complete records by collection.
  */
-export function generateTrainingHistory({ dates, random, units }) {
+export function generateTrainingHistory({ dates, random, getWeekTheme, units }) {
   const startedAt = toLocalInstant(dates[0], '07:00');
   let dayCount = 0;
   const createId = () => `program-day-${++dayCount}`;
@@ -59,6 +62,8 @@ export function generateTrainingHistory({ dates, random, units }) {
   const setLogsPerSession = [];
 
   for (const date of dates.slice(0, -1).filter((candidate) => TRAINING_WEEKDAYS.includes(getWeekday(candidate)))) {
+    const theme = getWeekTheme(date);
+    if (theme === 'noTraining') continue;
     const now = toLocalInstant(date, '17:30');
     const workout = planNextWorkout({
       program,
@@ -72,7 +77,7 @@ export function generateTrainingHistory({ dates, random, units }) {
     const session = createSeedRecord(`session-${date}`, fields, now);
     const trainedDayCount = countDaysBetween(dates[0], date);
     sessions.push(session);
-    setLogsPerSession.push(generateSetLogs({ session, day: workout.day, trainedDayCount, random }));
+    setLogsPerSession.push(generateSetLogs({ session, day: workout.day, trainedDayCount, random, theme }));
   }
 
   return {
