@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { buildOneSlotProgram } from '../../../../test/support/trainingBuilders';
-import { startWorkout, toggleSquatSet } from '../../../../test/support/trainingScreens';
+import { expectSyncedRecords, startWorkout, toggleSquatSet } from '../../../../test/support/trainingScreens';
 import { openTab, tapControl } from '../../../../test/support/userActions';
 
 const START_MS = Date.parse('2027-01-12T09:00:00Z');
@@ -85,6 +85,20 @@ test.each([
 
   await expectAlertsAtSec(phone, []);
   expect(screen.queryByRole('timer')).toBeNull();
+});
+
+test.each([
+  ['finishing', { state: 'done' }],
+  ['deleting', { deleted: true }],
+])('%s the session on another device cancels the notification', async (_, fields) => {
+  const phone = await startRest();
+  await expectAlertsAtSec(phone, [120]);
+  await expectSyncedRecords(phone, 'sessions', [{ state: 'active' }]);
+  const [{ id }] = await phone.server.listRecords('sessions');
+
+  await act(() => phone.server.writeRecord('sessions', { id, ...fields }));
+
+  await expectAlertsAtSec(phone, []);
 });
 
 test('an exercise without rest starts no timer', async () => {

@@ -1,5 +1,6 @@
 import { createRestTimer, extendRestTimer } from '@plateline/domain';
-import { useDeviceValue } from '@/shared/hooks';
+import { useEffect, useEffectEvent } from 'react';
+import { useDeviceValue, useRecord } from '@/shared/hooks';
 import { useServices } from '@/shared/state';
 
 // Names both the stored timer and its notification.
@@ -29,4 +30,16 @@ export function useRestControls(sessionId) {
   }
 
   return { timer, startRest, extendRest, stopRest };
+}
+
+/** Stops the timer once its session is finished or deleted, whether on this phone, on another or by an agent. */
+export function useRestCancellation() {
+  const sessionId = useDeviceValue(REST_TIMER_ID)[0]?.sessionId;
+  const { record: session, isLoading } = useRecord('sessions', sessionId);
+  const stopRest = useEffectEvent(useRestControls(sessionId).stopRest);
+  const isSessionClosed = Boolean(sessionId) && !isLoading && session?.state !== 'active';
+
+  useEffect(() => {
+    if (isSessionClosed) stopRest();
+  }, [isSessionClosed]);
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDeviceStatus } from '@/shared/hooks';
 import { useJournal, useServices } from '@/shared/state';
-import { REST_TIMER_ID } from './useRestControls';
+import { REST_TIMER_ID, useRestCancellation } from './useRestControls';
 
 const PERMISSION_REQUESTED_NAME = 'hasRequestedRestPermission';
 
@@ -47,11 +47,12 @@ export function useRestNotification(timer) {
   return canAlert;
 }
 
-/** Opens the timer's session when its notification is tapped. */
+/** Opens the timer's session when its notification is tapped, and cancels the notification of a closed session. */
 export function useRestNotificationTaps() {
   const journal = useJournal();
   const navigation = useNavigation();
   const { notifications } = useServices();
+  useRestCancellation();
 
   useEffect(
     () =>

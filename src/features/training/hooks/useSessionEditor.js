@@ -28,31 +28,29 @@ export function useSessionEditor({ session, setLogs, training }) {
     ),
   }));
 
-  async function writeAndStopRest(changes, options) {
-    const isSaved = Boolean(await write(changes, options));
-    if (isSaved) stopRest();
-    return isSaved;
-  }
+  const saveChanges = async (changes, options) => Boolean(await write(changes, options));
 
   async function saveSet(exercise, row, { appliesToRemainingSets = false } = {}) {
     const { set, reps, loadKg } = row;
     if (appliesToRemainingSets) overrideLoad(exercise.exerciseId, loadKg);
     if (!set) return Boolean(await logSet(exercise, row));
-    return Boolean(await write([{ collection: 'setLogs', fields: { id: set.id, reps, loadKg } }]));
+    return saveChanges([{ collection: 'setLogs', fields: { id: set.id, reps, loadKg } }]);
   }
 
-  function toggleSet(exercise, row) {
+  async function toggleSet(exercise, row) {
     if (!row.set) return saveSet(exercise, row);
     const undoMessage = `Removed set ${row.setNumber} of ${exercise.name}`;
-    return writeAndStopRest([{ collection: 'setLogs', fields: { id: row.set.id, deleted: true } }], { undoMessage });
+    const deletion = { collection: 'setLogs', fields: { id: row.set.id, deleted: true } };
+    const isSaved = await saveChanges([deletion], { undoMessage });
+    if (isSaved) stopRest();
+    return isSaved;
   }
 
   return {
     exercises,
     saveSet,
     toggleSet,
-    finishSession: () => writeAndStopRest([createFinishChange(session, setLogs)]),
-    deleteSession: () =>
-      writeAndStopRest(listSessionDeletionChanges(session, setLogs), { undoMessage: 'Workout deleted' }),
+    finishSession: () => saveChanges([createFinishChange(session, setLogs)]),
+    deleteSession: () => saveChanges(listSessionDeletionChanges(session, setLogs), { undoMessage: 'Workout deleted' }),
   };
 }

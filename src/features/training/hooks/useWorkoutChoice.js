@@ -9,7 +9,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useJournalWrite } from '@/shared/hooks';
 import { createFinishChange } from '../journalChanges';
-import { useRestControls } from './useRestControls';
 
 /** `workout` is the plan of the selected day. It is null when the open session is selected or there is no day. */
 export function useWorkoutChoice(training) {
@@ -17,7 +16,6 @@ export function useWorkoutChoice(training) {
   const write = useJournalWrite();
   const [selectedDayId, selectDay] = useState(null);
   const openSession = findOpenSession(training);
-  const { stopRest } = useRestControls(openSession?.id);
 
   const days = listProgramDays(training.program);
   const nextDay = openSession?.programDayId ? null : findNextProgramDay(training);
@@ -33,7 +31,6 @@ export function useWorkoutChoice(training) {
       ...(openSession ? [createFinishChange(openSession, setLogs)] : []),
     ]);
     if (!records) return;
-    stopRest();
     selectDay(null);
     navigation.navigate('Session', { sessionId: records[0].id });
   }
