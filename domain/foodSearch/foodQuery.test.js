@@ -41,6 +41,19 @@ describe('parseFoodQuery', () => {
     ['½ cup rice', ['½', 'cup', 'rice']],
     ['a banana', ['1', '', 'banana']],
     ['half an avocado', ['1/2', '', 'avocado']],
+    ['half banana', ['1/2', '', 'banana']],
+    ['Two eggs', ['2', '', 'eggs']],
+    ['2eggs', ['2', '', 'eggs']],
+    ['a couple of eggs', ['2', '', 'eggs']],
+    ['one and a half cups of rice', ['1 1/2', 'cups', 'rice']],
+    ['cup of tea', ['1', 'cup', 'tea']],
+    ['a mug of tea', ['1', 'mug', 'tea']],
+    ['1,5 dl milk', ['1,5', 'dl', 'milk']],
+    ['300g mac and cheese', ['300', 'g', 'mac and cheese']],
+    ['2 tbsp half and half', ['2', 'tbsp', 'half and half']],
+    ['2 eggs, hard boiled', ['2', '', 'eggs, hard boiled']],
+    ['200g chicken with skin', ['200', 'g', 'chicken with skin']],
+    ['a coffee with no sugar', ['1', '', 'coffee with no sugar']],
     ['200g milk, 2%', ['200', 'g', 'milk, 2%']],
     ['rice, white 100 g', ['100', 'g', 'rice, white']],
     ['mac and cheese 300g', ['300', 'g', 'mac and cheese']],
@@ -77,6 +90,22 @@ describe('parseFoodQuery', () => {
       ['170', 'g', 'greek yogurt'],
       ['21', 'g', 'honey'],
     ]);
+  });
+
+  test.each([
+    ['2 eggs and toast', [['2', '', 'eggs'], ['toast']]],
+    ['a cup of coffee with milk', [['1', 'cup', 'coffee'], ['milk']]],
+    ['2 eggs, white toast, baked beans', [['2', '', 'eggs'], ['white toast'], ['baked beans']]],
+    ['40g oats + flaxseed', [['40', 'g', 'oats'], ['flaxseed']]],
+    ['an apple, mac and cheese', [['1', '', 'apple'], ['mac and cheese']]],
+  ])('separates the foods without an amount in %j', (text, expected) => {
+    expect(readItems(text)).toEqual(expected);
+  });
+
+  test('keeps a name that isOneFood accepts', () => {
+    const { items } = parseFoodQuery('200g rice and beans and salad', (name) => name === 'rice and beans');
+
+    expect(items.map(({ name }) => name)).toEqual(['rice and beans', 'salad']);
   });
 
   test('keeps "and" inside a name that is followed by another food', () => {
@@ -121,6 +150,19 @@ describe('resolveQuantity', () => {
     ['1.200g egg', '“1.200” could mean decimals or thousands. Amount must be a number from 1 to 5,000 g.'],
   ])('refuses %j with a message', (text, error) => {
     expect(resolveText(text)).toEqual({ error });
+  });
+
+  test.each([
+    ['1,5 dl milk', { label: '1 fl oz', grams: 30.5 }, 154.7],
+    ['200ml milk', { label: '1 fl oz', grams: 30.5 }, 206.27],
+    ['0.5 litres cola', { label: '100 ml (counted as 100 g)', grams: 100 }, 500],
+    ['2 tsp oil', { label: '1 tablespoon', grams: 13.5 }, 9],
+  ])('converts %j from the weight of %j', (text, portion, grams) => {
+    expect(resolveText(text, buildFood({ portions: [portion] })).amount.grams).toBeCloseTo(grams, 1);
+  });
+
+  test('does not read an unknown volume as a count', () => {
+    expect(resolveText('2 dl egg')).toEqual({ missingUnit: 'dl' });
   });
 
   test('does not guess a unit that the food has no weight for', () => {

@@ -1,5 +1,6 @@
 export * from './amountInput.js';
 export * from './automaticMatch.js';
+export { hasPhraseInName } from './compoundNames.js';
 export * from './foodQuery.js';
 export { resolveQuantity } from './quantities.js';
 export * from './savedFoodSearch.js';

@@ -1,4 +1,5 @@
 import { findPortion } from '../foods/portions.js';
+import { LIMITS } from '../limits.js';
 import { KG_PER_LB } from '../units/conversions.js';
 import { createAmountInputSchema, OUNCE_PORTION } from './amountInput.js';
 
@@ -8,8 +9,26 @@ const WEIGHT_UNITS = [
   { names: ['oz', 'ounce'], portion: OUNCE_PORTION },
   { names: ['lb', 'pound'], portion: { label: '1 lb', grams: KG_PER_LB * 1000 } },
 ];
-const VOLUME_UNITS = 'cup|tbsp|tablespoon|tsp|teaspoon|ml|millilit(?:re|er)|l|lit(?:re|er)|pint|fl\\.? oz|fluid ounce';
-const SERVING_UNITS = 'serving|portion|slice|piece|scoop|handful|bowl|glass(?:es)?|can|bottle|container|packet|clove';
+const ML_PER_FLUID_OUNCE = 29.5735295625;
+// The units of a scale are exact multiples of each other, so a food's weight for one gives its weight for all.
+// A cup and a pint differ between countries and belong to no scale.
+const VOLUME_SCALES = [
+  [
+    { symbol: 'ml', source: 'ml|millilit(?:re|er)', size: 1 },
+    { symbol: 'cl', source: 'cl|centilit(?:re|er)', size: 10 },
+    { symbol: 'dl', source: 'dl|decilit(?:re|er)', size: 100 },
+    { symbol: 'l', source: 'l|lit(?:re|er)', size: 1000 },
+    { symbol: 'fl oz', source: 'fl\\.? oz|fluid ounce', size: ML_PER_FLUID_OUNCE },
+  ],
+  [
+    { symbol: 'tsp', source: 'tsp|teaspoon', size: 1 },
+    { symbol: 'tbsp', source: 'tbsp|tablespoon', size: 3 },
+  ],
+];
+const VOLUME_UNITS = ['cup', 'pint', ...VOLUME_SCALES.flat().map(({ source }) => source)].join('|');
+const SERVING_UNITS =
+  'serving|portion|slice|piece|scoop|handful|spoon(?:ful)?|(?:pinch|splash|glass)(?:es)?|clove|' +
+  'bowl|plate|mug|can|tin|bottle|container|tub|jar|bag|pack(?:et)?';
 const SIZES = 'small|medium|large|extra[ -]large|jumbo|thin|thick';
 const MEASURES = `(?:${VOLUME_UNITS}|${SERVING_UNITS}|${WEIGHT_UNITS.flatMap(({ names }) => names).join('|')})s?`;
 
@@ -21,6 +40,18 @@ function findWeightUnit(unit) {
   return WEIGHT_UNITS.find(({ names }) => names.includes(singular));
 }
 
+/** The portion of one `unit`, from the weight that `food` has for another unit of the same scale, or null. */
+function findScaledPortion(food, unit) {
+  const isTypedUnit = ({ source }) => new RegExp(`^(?:${source})s?$`).test(unit);
+  const scale = VOLUME_SCALES.find((units) => units.some(isTypedUnit));
+  const knownUnit = scale?.find(({ symbol }) => findPortion(food, symbol));
+  if (!knownUnit) return null;
+
+  const { symbol, size } = scale.find(isTypedUnit);
+  const grams = (findPortion(food, knownUnit.symbol).grams * size) / knownUnit.size;
+  return grams <= LIMITS.grams.max ? { label: `1 ${symbol}`, grams } : null;
+}
+
 /**
  * Applies a quantity from `parseFoodQuery` to `food`. Returns one of:
  *   { amount }         `{ grams, portion }`, always within the storable range
@@ -29,7 +60,7 @@ function findWeightUnit(unit) {
  */
 export function resolveQuantity({ countText, unit }, food) {
   const weightUnit = findWeightUnit(unit);
-  const portion = weightUnit ? weightUnit.portion : findPortion(food, unit);
+  const portion = weightUnit ? weightUnit.portion : (findPortion(food, unit) ?? findScaledPortion(food, unit));
   if (!weightUnit && !portion) return { missingUnit: unit };
 
   const { data, error } = createAmountInputSchema(portion).safeParse(countText);

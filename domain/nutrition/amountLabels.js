@@ -1,13 +1,24 @@
+import { pluralizeWord } from '../foods/tokens.js';
 import { formatNumber } from '../units/formatting.js';
 
-/** "40 g", "1 large · 50 g" or "2 × 1/2 cup · 158 g". Returns null for a quick add, which has no weight. */
+// The first countable noun before any remark. Sizes ("large") and abbreviations ("oz") have no plural.
+const UNIT_NOUN_PATTERN =
+  /^([^,(]*?)\b(bagel|banana|bar|bottle|bowl|breast|can|container|cookie|cup|egg|fillet|fruit|glass|link|packet|piece|scoop|serving|slice|stick|tablespoon|teaspoon|thigh|tortilla)\b/;
+
+/** The unit of `count` portions labelled "1 …", such as "slices". Returns null for any other label, such as "1/2 cup". */
+export function formatPortionUnit({ label }, count) {
+  const unit = /^1 (\D.*)/.exec(label)?.[1] ?? null;
+  return unit && count > 1 ? unit.replace(UNIT_NOUN_PATTERN, (_, prefix, noun) => prefix + pluralizeWord(noun)) : unit;
+}
+
+/** "40 g", "2 slices · 50 g" or "2 × 1/2 cup · 158 g". Returns null for a quick add, which has no weight. */
 export function formatAmount({ grams, portion }) {
   if (grams === null) return null;
   const weight = `${formatNumber(grams, 1)} g`;
   if (!portion) return weight;
 
-  const count = formatNumber(grams / portion.grams, 2);
-  if (count === '1') return `${portion.label} · ${weight}`;
-  const singleUnit = /^1 (\D.*)/.exec(portion.label)?.[1];
-  return `${singleUnit ? `${count} ${singleUnit}` : `${count} × ${portion.label}`} · ${weight}`;
+  const count = grams / portion.grams;
+  const countText = formatNumber(count, 2);
+  if (countText === '1') return `${portion.label} · ${weight}`;
+  return `${countText} ${formatPortionUnit(portion, count) ?? `× ${portion.label}`} · ${weight}`;
 }

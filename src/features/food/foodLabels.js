@@ -11,10 +11,6 @@ export function formatTotalKcal(items) {
   return formatNumber(sumBy(items, ({ food, amount }) => calculateNutrients(food.per100g, amount.grams).kcal));
 }
 
-export function formatFoodCount(count) {
-  return `${count} ${count === 1 ? 'food' : 'foods'}`;
-}
-
 /** A GTIN-14 at the length that a package prints: 8, 12 or 13 digits. */
 export function formatBarcode(barcode) {
   return barcode.replace(/^(0{6}|0{1,2})/, '');

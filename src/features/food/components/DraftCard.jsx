@@ -39,7 +39,9 @@ function MatchedContent({ row, onChangeFood, onChangeAmount }) {
     <>
       <Touchable label={`Change match: ${food.name}`} style={layoutStyles.row} onPress={onChangeFood}>
         <View style={layoutStyles.fill}>
-          <Text style={textStyles.caption}>“{row.text}”</Text>
+          <Text style={textStyles.caption}>
+            “{row.text}”{row.isAmountAssumed && ' · no amount given, so check this one'}
+          </Text>
           <Text style={textStyles.bodyStrong}>{food.name}</Text>
           {food.brand && <Text style={textStyles.secondary}>{food.brand}</Text>}
         </View>

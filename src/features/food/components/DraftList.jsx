@@ -3,9 +3,7 @@ import { Banner, Button } from '@/shared/components';
 import { layoutStyles } from '@/shared/theme';
 import { DraftCard } from './DraftCard';
 
-export function DraftList({ rows, notice, onOpenSheet, onCreateFood, onSearchLiterally }) {
-  const mayBeName = rows.length === 1 && rows[0].quantity.unit === '';
-
+export function DraftList({ rows, notice, alternativeAction, onOpenSheet, onCreateFood }) {
   return (
     <View style={layoutStyles.stack}>
       {rows.map((row) => (
@@ -18,14 +16,7 @@ export function DraftList({ rows, notice, onOpenSheet, onCreateFood, onSearchLit
         />
       ))}
       {notice && <Banner tone="warning" {...notice} />}
-      {mayBeName && (
-        <Button
-          isCompact
-          variant="quiet"
-          title={`Search for “${rows[0].text}” as a name`}
-          onPress={onSearchLiterally}
-        />
-      )}
+      {alternativeAction && <Button isCompact variant="quiet" {...alternativeAction} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { calculateNutrients, formatNumber, getDefaultAmount, OUNCE_PORTION } from '@plateline/domain';
+import { calculateNutrients, formatPortionUnit, getDefaultAmount, OUNCE_PORTION } from '@plateline/domain';
 import { uniqBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, ChoiceGroup, FormField, Sheet } from '@/shared/components';
@@ -12,6 +12,7 @@ import { UnitPicker } from './UnitPicker';
 
 // A phone's decimal keypad has no slash, so the common fractions are offered as buttons.
 const SERVING_COUNT_OPTIONS = ['¼', '⅓', '½', '1', '1½', '2'].map((text) => ({ value: text, label: text }));
+const MAX_FIELD_UNIT_LENGTH = 'servings'.length;
 
 function listUnits(food, initialPortion) {
   // The default portion is the label serving, which `food.portions` may lack.
@@ -20,9 +21,13 @@ function listUnits(food, initialPortion) {
   return uniqBy(portions, (portion) => portion?.label);
 }
 
-function getUnitSymbol(portion) {
+// The selected chip has the whole label. The field has room for a short unit only.
+function formatFieldUnit(portion, amount) {
   if (!portion) return 'g';
-  return portion.label === OUNCE_PORTION.label ? 'oz' : `× ${formatNumber(portion.grams, 1)} g`;
+  const count = amount ? amount.grams / portion.grams : 1;
+  const unit = formatPortionUnit(portion, count)?.split(/,| \(/)[0];
+  if (unit?.length <= MAX_FIELD_UNIT_LENGTH) return unit;
+  return count > 1 ? 'servings' : 'serving';
 }
 
 /**
@@ -63,7 +68,7 @@ export function PortionSheet({
           name="amount"
           label="Amount"
           inputMode="decimal"
-          unit={getUnitSymbol(portion)}
+          unit={formatFieldUnit(portion, amount)}
           style={styles.amountField}
           onSubmitEditing={form.submit}
         />

@@ -54,6 +54,14 @@ describe('a new entry', () => {
     await waitForRecords(app, 'foodEntries', [{ grams: 237 }]);
   });
 
+  test('the amount field names the unit that it counts', async () => {
+    await openSearchResult('Rice');
+
+    await typeText('Amount', '2');
+
+    expect(screen.getByText('cups')).toBeOnTheScreen();
+  });
+
   test('a fraction of a serving can be tapped', async () => {
     await openSearchResult('Crackers');
 

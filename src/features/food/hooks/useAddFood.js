@@ -1,9 +1,10 @@
-import { formatNumber, parseFoodQuery } from '@plateline/domain';
+import { formatNounCount, formatNumber } from '@plateline/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { formatFoodCount, formatTotalKcal } from '../foodLabels';
+import { formatTotalKcal } from '../foodLabels';
 import { useDatabaseSearch } from './useDatabaseSearch';
 import { useDraft } from './useDraft';
+import { useFoodQuery } from './useFoodQuery';
 import { useMeal } from './useMeal';
 import { useSavedFoods } from './useSavedFoods';
 
@@ -15,15 +16,11 @@ function getMode({ quickAdd, items }) {
 
 /** The state of Add food. `mode` says what the typed text is, and `sheet` is null or `{ type, ...its subject }`. */
 export function useAddFood() {
-  const [text, setText] = useState('');
-  // The text that the user chose to search for as a name although it reads as an amount, such as "7 up".
-  const [literalText, setLiteralText] = useState(null);
   const [sheet, setSheet] = useState(null);
-  const query = text === literalText ? { items: [{ name: text.trim() }] } : parseFoodQuery(text);
-  const mode = getMode(query);
-
   const meal = useMeal();
   const savedFoods = useSavedFoods(meal);
+  const { text, setText, query, alternativeAction } = useFoodQuery(savedFoods);
+  const mode = getMode(query);
   const database = useDatabaseSearch(query.items.map(({ name }) => name));
   const draft = useDraft({ items: mode === 'draft' ? query.items : [], savedFoods, database });
 
@@ -34,7 +31,7 @@ export function useAddFood() {
   }
 
   function getDraftAction({ rows }) {
-    const title = `Log ${formatFoodCount(rows.length)}`;
+    const title = `Log ${formatNounCount(rows.length, 'food')}`;
     if (rows.some(({ food, error }) => !food || error)) return { title, disabled: true };
 
     const unweighedRow = rows.find(({ amount }) => !amount);
@@ -52,13 +49,13 @@ export function useAddFood() {
     if (mode === 'draft') return getDraftAction(draft);
     if (mode === 'quickAdd') return getQuickAddAction(query.quickAdd);
     if (meal.entries.length === 0) return null;
-    return { title: `Done · ${formatFoodCount(meal.entries.length)} logged`, onPress: meal.finishVisit };
+    return { title: `Done · ${formatNounCount(meal.entries.length, 'food')} logged`, onPress: meal.finishVisit };
   }
 
   return {
     text,
     setText,
-    searchLiterally: () => setLiteralText(text),
+    alternativeAction,
     query,
     mode,
     meal,

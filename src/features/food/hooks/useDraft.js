@@ -8,7 +8,8 @@ const getAmountKey = ({ index, text, food }) => `${index}/${food.id}/${text}`;
 
 /**
  * The typed foods before they are logged. A row is its item from `parseFoodQuery` with `food` (null without a match),
- * `candidates` and `isPending`, and for a matched food the result of `resolveQuantity`.
+ * `candidates` and `isPending`, and for a matched food the result of `resolveQuantity`. A food that was typed without
+ * an amount has its usual one and `isAmountAssumed`.
  */
 export function useDraft({ items, savedFoods, database }) {
   const [foodIdsByKey, setFoodIdsByKey] = useState(new Map());
@@ -26,7 +27,7 @@ export function useDraft({ items, savedFoods, database }) {
     if (!food) return row;
     const chosenAmount = amountsByKey.get(getAmountKey(row));
     if (item.quantity && !chosenAmount) return { ...row, ...resolveQuantity(item.quantity, food) };
-    return { ...row, amount: chosenAmount ?? savedFoods.getUsualAmount(food) };
+    return { ...row, amount: chosenAmount ?? savedFoods.getUsualAmount(food), isAmountAssumed: !chosenAmount };
   }
 
   return {

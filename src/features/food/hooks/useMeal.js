@@ -2,6 +2,7 @@ import {
   createEntryFields,
   createFoodFields,
   createQuickAddFields,
+  formatNounCount,
   formatNumber,
   toLocalDate,
   toLocalTime,
@@ -11,7 +12,7 @@ import { uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useJournalWrite, useRecords } from '@/shared/hooks';
 import { useServices } from '@/shared/state';
-import { formatFoodCount, formatTotalKcal } from '../foodLabels';
+import { formatTotalKcal } from '../foodLabels';
 
 function createEntryChange(fields) {
   return { collection: 'foodEntries', fields };
@@ -53,7 +54,7 @@ export function useMeal() {
     const entryChanges = items.map(({ food, amount }) =>
       createEntryChange(createEntryFields({ ...fields, time, food, ...amount })),
     );
-    const subject = items.length === 1 ? items[0].food.name : formatFoodCount(items.length);
+    const subject = items.length === 1 ? items[0].food.name : formatNounCount(items.length, 'food');
     return writeAtTime(time, [...foodChanges, ...entryChanges], `Logged ${subject} · ${formatTotalKcal(items)} kcal`);
   }
 

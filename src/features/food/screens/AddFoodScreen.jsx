@@ -68,9 +68,9 @@ export function AddFoodScreen({ navigation }) {
           <DraftList
             rows={addFood.draft.rows}
             notice={database.notice}
+            alternativeAction={addFood.alternativeAction}
             onOpenSheet={openSheet}
             onCreateFood={openFoodForm}
-            onSearchLiterally={addFood.searchLiterally}
           />
         )}
         {mode === 'quickAdd' && <QuickAddCard {...query.quickAdd} onAddDetails={() => openQuickAdd(query.quickAdd)} />}
