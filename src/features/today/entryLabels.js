@@ -1,10 +1,6 @@
 import { formatAmount, formatNumber, sumNutrients } from '@plateline/domain';
 import { compact } from 'es-toolkit';
 
-export function formatEntryCount(count) {
-  return count === 1 ? '1 entry' : `${count} entries`;
-}
-
 export function formatTotalKcal(entries) {
   return `${formatNumber(sumNutrients(entries).kcal)} kcal`;
 }

@@ -1,4 +1,4 @@
-import { formatDayLabel, groupEntriesByTime } from '@plateline/domain';
+import { formatDayLabel, formatNounCount, groupEntriesByTime } from '@plateline/domain';
 import { xor } from 'es-toolkit';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -7,7 +7,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Button, Section, Sheet, Touchable } from '@/shared/components';
 import { useRecords } from '@/shared/hooks';
 import { colors, layoutStyles, sizes, spacing, surfaceStyles, textStyles } from '@/shared/theme';
-import { formatEntryCount, formatEntryLabel, formatTotalKcal } from '../entryLabels';
+import { formatEntryLabel, formatTotalKcal } from '../entryLabels';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { EntrySummary } from './EntrySummary';
 
@@ -34,7 +34,7 @@ export function CopyEntriesSheet({ fromDate, toDate, today, onCopied, onClose })
   const [excludedIds, setExcludedIds] = useState([]);
   const selectedEntries = entries.filter(({ id }) => !excludedIds.includes(id));
   const isAllSelected = selectedEntries.length === entries.length;
-  const countText = formatEntryCount(selectedEntries.length);
+  const countText = formatNounCount(selectedEntries.length, 'entry');
 
   async function handleCopy() {
     if (!(await copyEntries(selectedEntries, toDate, `Copied ${countText}`))) return;

@@ -19,7 +19,7 @@ import { YesterdayPromptCard } from './YesterdayPromptCard';
 const SUMMARY_COLUMN_WIDTH = 328;
 
 /** Only styles depend on the width, so that folding the phone keeps every open sheet and its typed text. */
-export const DayColumns = memo(function DayColumns({ date, today, ...dayEntriesProps }) {
+export const DayColumns = memo(function DayColumns({ date, today, onShowDate, ...dayEntriesProps }) {
   const isWide = useIsWide();
   const day = useJournalDay(date, today);
   const previousDay = useJournalDay(shiftDate(date, -1), today);
@@ -38,14 +38,14 @@ export const DayColumns = memo(function DayColumns({ date, today, ...dayEntriesP
           <SyncBanner />
           {day.targets && <IntakeCard entries={day.entries} targets={day.targets} isToday={isToday} isWide={isWide} />}
           {day.completeness && <DayStatusBanner date={date} completeness={day.completeness} />}
-          {isToday && <YesterdayPromptCard yesterday={previousDay} />}
+          {isToday && <YesterdayPromptCard yesterday={previousDay} onShowDate={onShowDate} />}
           {isToday && <TodayReviewCard />}
           <DayWeightRow date={date} />
           <HealthBanner />
         </View>
         <View style={[styles.foodColumn, isWide && layoutStyles.fill]}>
           <UsualStrip date={date} today={today} />
-          <DayEntries day={day} previousDay={previousDay} today={today} {...dayEntriesProps} />
+          <DayEntries day={day} previousDay={previousDay} today={today} onShowDate={onShowDate} {...dayEntriesProps} />
         </View>
       </View>
     </ScrollView>

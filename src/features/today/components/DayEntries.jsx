@@ -1,10 +1,9 @@
-import { groupEntriesByTime, toLocalTime } from '@plateline/domain';
+import { formatNounCount, groupEntriesByTime, toLocalTime } from '@plateline/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import { StyleSheet } from 'react-native';
 import { Button, LoadingIndicator, Section } from '@/shared/components';
 import { useServices } from '@/shared/state';
 import { spacing } from '@/shared/theme';
-import { formatEntryCount } from '../entryLabels';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { NothingLoggedCard } from './NothingLoggedCard';
 import { TimeGroupCard } from './TimeGroupCard';
@@ -19,7 +18,7 @@ export function DayEntries({ day, previousDay, today, onOpenEntry, onCopy, onSho
     // A meal from a past day keeps its time, as every copy does. A second serving of today's is eaten now.
     const time = isToday ? toLocalTime(clock.now()) : entries[0].time;
     const timedEntries = entries.map((entry) => ({ ...entry, time }));
-    const undoMessage = `Logged ${formatEntryCount(entries.length)} today at ${time}`;
+    const undoMessage = `Logged ${formatNounCount(entries.length, 'entry')} today at ${time}`;
     if (await copyEntries(timedEntries, today, undoMessage)) onShowDate(today);
   }
 
@@ -28,7 +27,7 @@ export function DayEntries({ day, previousDay, today, onOpenEntry, onCopy, onSho
     return (
       <NothingLoggedCard
         isToday={isToday}
-        previousDayEntries={previousDay.entries}
+        canCopy={previousDay.entries.length > 0}
         onCopy={() => onCopy({ fromDate: previousDay.date, toDate: day.date })}
       />
     );

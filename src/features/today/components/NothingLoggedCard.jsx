@@ -1,28 +1,19 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Utensils from 'lucide-react-native/icons/utensils';
 import { StyleSheet, Text, View } from 'react-native';
 import { Button, Card } from '@/shared/components';
-import { colors, layoutStyles, spacing, textStyles } from '@/shared/theme';
-import { formatEntryCount, formatTotalKcal } from '../entryLabels';
+import { layoutStyles, spacing, textStyles } from '@/shared/theme';
 
-/** Shorter than a `MessageCard`, so that its button is reachable without scrolling. */
-export function NothingLoggedCard({ isToday, previousDayEntries, onCopy }) {
-  const canCopy = previousDayEntries.length > 0;
+/** One row instead of a `MessageCard`, so that its button stays clear of the floating buttons. */
+export function NothingLoggedCard({ isToday, canCopy, onCopy }) {
   const dayName = isToday ? 'yesterday' : 'the day before';
-  const total = `${formatEntryCount(previousDayEntries.length)}, ${formatTotalKcal(previousDayEntries)}`;
 
   return (
     <Card style={styles.card}>
       <View style={styles.message}>
-        <Utensils size={spacing.xl} color={colors.textTertiary} />
-        <View style={layoutStyles.fill}>
-          <Text role="heading" style={textStyles.heading}>
-            Nothing logged
-          </Text>
-          <Text style={textStyles.secondary}>
-            {canCopy ? `Reuse ${dayName}: ${total}.` : 'Tap Add food, or scan a barcode.'}
-          </Text>
-        </View>
+        <Text role="heading" style={textStyles.heading}>
+          Nothing logged
+        </Text>
+        <Text style={textStyles.secondary}>{canCopy ? 'Same food again?' : 'Tap Add food, or scan a barcode.'}</Text>
       </View>
       {canCopy && <Button isCompact variant="secondary" icon={Copy} title={`Copy ${dayName}`} onPress={onCopy} />}
     </Card>
@@ -30,6 +21,6 @@ export function NothingLoggedCard({ isToday, previousDayEntries, onCopy }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  message: { ...layoutStyles.row, gap: spacing.md },
+  card: { ...layoutStyles.row, flexWrap: 'wrap', paddingVertical: spacing.sm + spacing.xs },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

@@ -165,6 +165,14 @@ describe('day status', () => {
     expect(screen.queryByText(/^Yesterday has only/)).toBeNull();
   });
 
+  test('the morning prompt opens yesterday, where a forgotten meal can be added', async () => {
+    await renderWithYesterdayKcal(900);
+
+    await tapControl(/^Yesterday has only 900 kcal/);
+
+    expect(await findHeading('Yesterday')).toBeOnTheScreen();
+  });
+
   test('an incomplete past day counts after one tap', async () => {
     await renderWithYesterdayKcal(900);
     await tapControl('Previous day');
