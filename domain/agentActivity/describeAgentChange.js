@@ -1,8 +1,8 @@
 import { compact, uniqBy, zip } from 'es-toolkit';
 import { formatCalendarDate } from '../calendar/index.js';
 import { formatAmount } from '../nutrition/index.js';
-import { formatLoad, formatNounCount } from '../training/index.js';
-import { formatMass, formatNumber } from '../units/index.js';
+import { formatLoad } from '../training/index.js';
+import { formatMass, formatNounCount, formatNumber } from '../units/index.js';
 import { getSubjectWrites } from './subjectWrites.js';
 
 // `listFacts` returns the same facts in the same order for every record, so two versions compare by index.

@@ -1,10 +1,9 @@
-import pluralize from 'pluralize';
 import { formatCalendarDate } from '../calendar/dateLabels.js';
 import { LIMITS } from '../limits.js';
 import { EVENING_START_TIME } from '../targets/dailyIntakes.js';
 import { KCAL_PER_KG } from '../targets/expenditure.js';
 import { convertFromKg } from '../units/conversions.js';
-import { formatMass, formatNumber } from '../units/formatting.js';
+import { formatMass, formatNounCount, formatNumber } from '../units/formatting.js';
 import { calculateShortfallKcal, calculateSurplusKcal } from './kcalGaps.js';
 import { toMidSentenceCase } from './names.js';
 
@@ -24,7 +23,7 @@ export function describeUnderweight({ weight, profile }) {
 }
 
 export function describeRapidLoss({ weight, week, targets, profile }) {
-  const reason = `as your average loss of ${formatMass(weight.weeklyLossKg, profile.units, 1)} a week can cost you muscle and energy`;
+  const reason = `as your average loss of ${formatMass(weight.weeklyLossKg, profile.units)} a week can cost you muscle and energy`;
   const shortfallKcal =
     week.meanKcal === null ? 0 : calculateShortfallKcal({ ...week, meanTargetKcal: targets.newTargets.kcal });
   const amount = shortfallKcal > 0 ? `about ${formatNumber(shortfallKcal)} kcal` : 'a little';
@@ -47,7 +46,7 @@ export function describeIncompleteLogging({ week, uncountedDays, missedEveningDa
 
 export function describeFewWeighIns({ weight }) {
   const count = weight.fortnightWeightCount;
-  const evidence = count === 0 ? 'no recent weigh-ins' : `only ${count} recent ${pluralize('weigh-in', count)}`;
+  const evidence = count === 0 ? 'no recent weigh-ins' : `only ${formatNounCount(count, 'recent weigh-in')}`;
   return `Weigh in on three mornings this week, as your trend has ${evidence} to go on.`;
 }
 
@@ -88,7 +87,7 @@ export function describeFollowTarget({ targets: { oldTargets, newTargets, calcul
 
 function describeIntake({ countedDays, meanKcal, meanTargetKcal }) {
   if (countedDays.length === 0) return 'No day was fully logged';
-  const period = `${countedDays.length} fully logged ${pluralize('day', countedDays.length)}`;
+  const period = formatNounCount(countedDays.length, 'fully logged day');
   return `You averaged ${formatNumber(meanKcal)} kcal against a target of ${formatNumber(meanTargetKcal)} over ${period}`;
 }
 

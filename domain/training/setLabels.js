@@ -1,10 +1,4 @@
-import pluralize from 'pluralize';
 import { formatMass } from '../units/formatting.js';
-
-/** "1 set" or "3 sets". */
-export function formatNounCount(count, noun) {
-  return pluralize(noun, count, true);
-}
 
 export function formatLoad(loadKg, units) {
   return loadKg === 0 ? 'Body weight' : formatMass(loadKg, units);

@@ -1,4 +1,5 @@
 import { memoize, round } from 'es-toolkit';
+import pluralize from 'pluralize';
 import { convertFromKg } from './conversions.js';
 
 const getNumberFormat = memoize((maximumFractionDigits) => new Intl.NumberFormat('en-US', { maximumFractionDigits }));
@@ -13,6 +14,11 @@ export function formatSignedNumber(value, maxDecimalCount = 0) {
   const magnitude = formatNumber(Math.abs(value), maxDecimalCount);
   if (magnitude === '0') return magnitude;
   return `${value > 0 ? '+' : '−'}${magnitude}`;
+}
+
+/** "1 set" or "3 sets". */
+export function formatNounCount(count, noun) {
+  return pluralize(noun, count, true);
 }
 
 /** The initial text of a number field; `parseNumber` reads it back. Null gives an empty field. */

@@ -12,6 +12,7 @@ export function formatMassChange(kg, units, maxDecimalCount = 2) {
   return formatSignedNumber(convertFromKg(kg, units), maxDecimalCount);
 }
 
-export function formatCount(count, noun) {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+/** The week's change of trend, at the precision of the review's summary sentence. */
+export function formatWeekChange(kg, units) {
+  return formatMassChange(kg, units, 1);
 }

@@ -1,7 +1,6 @@
-import { formatNumber } from '@plateline/domain';
+import { formatNounCount, formatNumber } from '@plateline/domain';
 import { Text } from 'react-native';
 import { colors, textStyles } from '@/shared/theme';
-import { formatCount } from '../reviewLabels';
 import { FigureCard } from './FigureCard';
 import { isOverTarget, WeekChart } from './WeekChart';
 
@@ -27,7 +26,7 @@ export function CaloriesCard({ intake }) {
     <FigureCard title="Calories" pill={hasMean && createPill(intake)} summary={summary}>
       <WeekChart days={days} />
       <Text style={textStyles.caption}>
-        Dashes mark your target.{excludedCount > 0 && ` Outlined: ${formatCount(excludedCount, 'day')} left out.`}
+        Dashes mark your target.{excludedCount > 0 && ` Outlined: ${formatNounCount(excludedCount, 'day')} left out.`}
       </Text>
     </FigureCard>
   );

@@ -1,7 +1,6 @@
-import { formatNumber } from '@plateline/domain';
+import { formatNounCount, formatNumber } from '@plateline/domain';
 import { ProgressBar } from '@/shared/components';
 import { colors } from '@/shared/theme';
-import { formatCount } from '../reviewLabels';
 import { FigureCard } from './FigureCard';
 
 export function ProteinCard({ protein: { dayCount, meanG, meanTargetG, percent } }) {
@@ -11,7 +10,7 @@ export function ProteinCard({ protein: { dayCount, meanG, meanTargetG, percent }
     <FigureCard
       title="Protein"
       pill={{ text: `${formatNumber(percent)}% of target`, color: colors.protein }}
-      summary={`${formatNumber(meanG)} of ${formatNumber(meanTargetG)} g on average over ${formatCount(dayCount, 'day')}`}
+      summary={`${formatNumber(meanG)} of ${formatNumber(meanTargetG)} g on average over ${formatNounCount(dayCount, 'day')}`}
     >
       <ProgressBar label="Protein against target" ratio={percent / 100} color={colors.protein} />
     </FigureCard>

@@ -28,7 +28,7 @@ export function TodayReviewCard() {
       <RuleIcon ruleId={review.ruleId} />
       <View style={layoutStyles.fill}>
         <Text style={textStyles.secondaryStrong}>Your Sunday review is ready</Text>
-        <Text numberOfLines={2} style={textStyles.secondary}>
+        <Text numberOfLines={1} style={textStyles.secondary}>
           {review.change}
         </Text>
       </View>

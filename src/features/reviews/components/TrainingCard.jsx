@@ -1,9 +1,8 @@
-import { convertFromKg, formatNumber } from '@plateline/domain';
+import { convertFromKg, formatNounCount, formatNumber } from '@plateline/domain';
 import { orderBy } from 'es-toolkit';
 import { useState } from 'react';
 import { Button } from '@/shared/components';
 import { colors } from '@/shared/theme';
-import { formatCount } from '../reviewLabels';
 import { FigureCard } from './FigureCard';
 import { FigureRow } from './FigureRow';
 import { ValueChange } from './ValueChange';
@@ -13,7 +12,7 @@ const COLLAPSED_LIFT_COUNT = 4;
 function describeLifts(lifts) {
   if (lifts.length === 0) return 'no change of load';
   const stalledCount = lifts.filter(({ isStalled }) => isStalled).length;
-  return `${formatCount(lifts.length - stalledCount, 'lift')} rose, ${stalledCount || 'none'} stalled`;
+  return `${formatNounCount(lifts.length - stalledCount, 'lift')} rose, ${stalledCount || 'none'} stalled`;
 }
 
 export function TrainingCard({ training: { sessionCount, setCount, lifts }, units }) {
@@ -29,8 +28,8 @@ export function TrainingCard({ training: { sessionCount, setCount, lifts }, unit
   return (
     <FigureCard
       title="Training"
-      pill={{ text: formatCount(sessionCount, 'workout'), color: colors.accent }}
-      summary={`${formatCount(setCount, 'set')}, ${describeLifts(lifts)}`}
+      pill={{ text: formatNounCount(sessionCount, 'workout'), color: colors.accent }}
+      summary={`${formatNounCount(setCount, 'set')}, ${describeLifts(lifts)}`}
     >
       {shownLifts.map(({ exerciseId, name, fromKg, toKg, isStalled }) => (
         <FigureRow key={exerciseId} title={name} detail={isStalled && 'Stalled, so rebuilding'}>

@@ -2,7 +2,7 @@ import { formatNumber } from '@plateline/domain';
 import { StyleSheet, Text, View } from 'react-native';
 import { useProfile } from '@/shared/hooks';
 import { applyOpacity, colors, layoutStyles, spacing, textStyles } from '@/shared/theme';
-import { formatMassChange } from '../reviewLabels';
+import { formatWeekChange } from '../reviewLabels';
 import { Quantity } from './Quantity';
 
 function Highlight({ name, value, unit = '', color }) {
@@ -22,7 +22,7 @@ export function WeekHighlights({ figures: { weight, protein, training } }) {
       {weight.weekChangeKg !== null && (
         <Highlight
           name="Trend"
-          value={formatMassChange(weight.weekChangeKg, units, 1)}
+          value={formatWeekChange(weight.weekChangeKg, units)}
           unit={units}
           color={colors.weight}
         />

@@ -1,8 +1,8 @@
-import { formatMass } from '@plateline/domain';
+import { formatMass, formatNounCount } from '@plateline/domain';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '@/shared/components';
 import { colors, spacing } from '@/shared/theme';
-import { formatCount, formatMassChange } from '../reviewLabels';
+import { formatMassChange, formatWeekChange } from '../reviewLabels';
 import { FigureCard } from './FigureCard';
 import { FigureRow } from './FigureRow';
 import { Quantity } from './Quantity';
@@ -18,7 +18,12 @@ export function WeightCard({ weight: { trendKg, weightCount, weekChangeKg, windo
   if (trendKg === null) return <FigureCard title="Weight trend" summary="No recent weigh-ins" />;
 
   const rates = [
-    { title: 'This week', kg: weekChangeKg, color: getRateColor(weekChangeKg, goalRateKg) },
+    {
+      title: 'This week',
+      kg: weekChangeKg,
+      formatRate: formatWeekChange,
+      color: getRateColor(weekChangeKg, goalRateKg),
+    },
     { title: 'Recent weekly average', kg: windowRateKg, color: getRateColor(windowRateKg, goalRateKg) },
     { title: 'Weekly goal', kg: goalRateKg, color: colors.textTertiary },
   ].filter(({ kg }) => kg !== null);
@@ -28,17 +33,12 @@ export function WeightCard({ weight: { trendKg, weightCount, weekChangeKg, windo
     <FigureCard
       title="Weight trend"
       pill={{ text: formatMass(trendKg, units, 1), color: colors.weight }}
-      summary={weightCount === 0 ? 'No weigh-ins this week' : `Weighed on ${formatCount(weightCount, 'day')}`}
+      summary={weightCount === 0 ? 'No weigh-ins this week' : `Weighed on ${formatNounCount(weightCount, 'day')}`}
     >
-      {rates.map(({ title, kg, color }) => (
-        <View
-          key={title}
-          accessible
-          aria-label={`${title}: ${formatMassChange(kg, units)} ${units}`}
-          style={styles.rate}
-        >
+      {rates.map(({ title, kg, color, formatRate = formatMassChange }) => (
+        <View key={title} accessible aria-label={`${title}: ${formatRate(kg, units)} ${units}`} style={styles.rate}>
           <FigureRow title={title}>
-            <Quantity value={formatMassChange(kg, units)} unit={units} />
+            <Quantity value={formatRate(kg, units)} unit={units} />
           </FigureRow>
           <ProgressBar label={title} ratio={Math.abs(kg) / scaleKg} color={color} />
         </View>

@@ -42,8 +42,16 @@ describe('a review', () => {
   test('compares the trend with the goal rate in lb', async () => {
     await openReview({ ...LOSING, profile: { units: 'lb' } });
 
-    expect(screen.getByLabelText('This week: −0.55 lb')).toBeVisible();
+    expect(screen.getByLabelText('Recent weekly average: −0.55 lb')).toBeVisible();
     expect(screen.getByLabelText('Weekly goal: −1.1 lb')).toBeVisible();
+  });
+
+  test('shows the week’s change as one figure everywhere', async () => {
+    await openReview({ dayCount: 84, getWeightKg: ({ daysAgo }) => 80 + (daysAgo * 0.44) / 7 });
+
+    expect(screen.getByText(/your weight trend fell 0\.4 kg/)).toBeVisible();
+    expect(screen.getByLabelText('Trend: −0.4 kg')).toBeVisible();
+    expect(screen.getByLabelText('This week: −0.4 kg')).toBeVisible();
   });
 
   test('says what is missing when the targets hold', async () => {
