@@ -54,7 +54,7 @@ const foodsBySourceId = keyBy(catalogFoods, ({ sourceId }) => sourceId);
 function getPortionFactor({ per100g }, date, theme) {
   const dayFactor = [0, 6].includes(getWeekday(date)) ? WEEKEND_PORTION_FACTOR : 1;
   if (theme !== 'lowProtein') return dayFactor;
-  return dayFactor * (per100g.proteinG / per100g.kcal >= MIN_HIGH_PROTEIN_G_PER_KCAL ? 0.6 : 1.25);
+  return dayFactor * (per100g.proteinG / per100g.kcal >= MIN_HIGH_PROTEIN_G_PER_KCAL ? 0.5 : 1.3);
 }
 
 /** About eight entries and 2,200 kcal. Now and then everything after lunch is missing from the log. */
