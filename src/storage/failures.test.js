@@ -5,6 +5,7 @@ import { createMemoryStorage } from '../../test/support/memoryStorage.js';
 import { limitWrites, openTestJournal, storeRecords } from '../../test/support/testJournal.js';
 import { createUserStorage, removeSyncedRecords, StorageReadError } from './index.js';
 
+const TODAY_KEY = `plateline/v1/user/records/foodEntries/${TODAY}`;
 const YESTERDAY_KEY = `plateline/v1/user/records/foodEntries/${YESTERDAY}`;
 
 /** Storage with the synced entry "synced" yesterday and the pending entry "pending" today. */
@@ -22,8 +23,8 @@ async function listEntries(storage, query) {
   return (await openTestJournal(storage)).listRecords('foodEntries', query);
 }
 
-function resetStorage(storage) {
-  return removeSyncedRecords(createUserStorage(storage, 'user'), randomUUID);
+function resetStorage(storage, options) {
+  return removeSyncedRecords(createUserStorage(storage, 'user'), randomUUID, options);
 }
 
 describe('a stop between two writes', () => {
@@ -99,7 +100,9 @@ describe.each([
     expect(await listEntries(storage)).toMatchObject([{ id: 'pending' }]);
   });
 
-  test('is kept in quarantine by a reset', async () => {
+  test('is kept in quarantine by a reset when it held a pending entry', async () => {
+    storage.texts.set(TODAY_KEY, corruptText);
+
     await resetStorage(storage);
 
     expect([...storage.texts].filter(([key]) => key.includes('/quarantine/'))).toEqual([
@@ -116,4 +119,58 @@ test('a rejected read succeeds when it is repeated', async () => {
   await expect(journal.listRecords('foodEntries', query)).rejects.toThrow(StorageReadError);
 
   expect(await journal.listRecords('foodEntries', query)).toMatchObject([{ id: 'synced' }]);
+});
+
+describe('a value whose every read is rejected', () => {
+  const OVERSIZED_TEXT = ' '.repeat(3_000_000);
+  let storage;
+
+  beforeEach(async () => {
+    storage = await createStorage();
+  });
+
+  test('is removed by a sign-out when it holds only synced records', async () => {
+    storage.texts.set(YESTERDAY_KEY, OVERSIZED_TEXT);
+
+    await resetStorage(storage);
+
+    expect(await listEntries(storage)).toMatchObject([{ id: 'pending' }]);
+  });
+
+  test('is kept by a sign-out when it holds a pending record', async () => {
+    storage.texts.set(TODAY_KEY, OVERSIZED_TEXT);
+
+    await expect(resetStorage(storage)).rejects.toThrow(StorageReadError);
+
+    expect(storage.texts.has(TODAY_KEY)).toBe(true);
+  });
+
+  test.each(['unsent', 'redoLog', 'device'])(
+    'can be discarded without the pending entry when it is %s',
+    async (key) => {
+      storage.texts.set(`plateline/v1/user/${key}`, OVERSIZED_TEXT);
+
+      await resetStorage(storage, { discardsUnreadable: true });
+
+      expect(await listEntries(storage)).toMatchObject([{ id: 'pending' }]);
+    },
+  );
+});
+
+test('a reset keeps a pending entry that only the redo log holds', async () => {
+  const storage = await createStorage();
+  const journal = await openTestJournal(limitWrites(storage, 1));
+  await storeRecords(journal, 'foodEntries', [buildEntry({ id: 'logged', date: YESTERDAY })]);
+
+  await resetStorage(storage);
+
+  expect(await listEntries(storage, { dates: [YESTERDAY] })).toMatchObject([{ id: 'logged' }]);
+});
+
+test('a write that is queued behind close is rejected', async () => {
+  const journal = await openTestJournal(createMemoryStorage());
+
+  journal.close();
+
+  await expect(storeRecords(journal, 'foodEntries', [buildEntry()])).rejects.toThrow('The journal is closed');
 });

@@ -33,10 +33,7 @@ export async function openJournal({ userStorage, clock, createId }) {
   });
   const store = createStore(() => ({ ...readState(), writeError: null }));
 
-  const runExclusively = limitAsync(async (operation) => {
-    if (isClosed) throw new Error('The journal is closed');
-    return operation();
-  }, 1);
+  const runExclusively = limitAsync(async (operation) => operation(), 1);
 
   /** Resolves to false when storage refuses. The changes then stay in memory and the next flush retries them. */
   async function flush() {
@@ -54,6 +51,7 @@ export async function openJournal({ userStorage, clock, createId }) {
    */
   function updateSlots(updates) {
     return runExclusively(async () => {
+      if (isClosed) throw new Error('The journal is closed');
       await loadSlots(values, updates);
       const results = updates.map((update) => {
         const previous = getSlot(values, update);
@@ -120,8 +118,10 @@ export async function openJournal({ userStorage, clock, createId }) {
 
   /** Resolves to false when changes remain unstored. */
   async function close() {
-    if (!isClosed) await runExclusively(() => {});
-    isClosed = true;
+    // Set inside the queue, so that an update queued behind this call cannot write after the final flush.
+    await runExclusively(() => {
+      isClosed = true;
+    });
     return flush();
   }
 

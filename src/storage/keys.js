@@ -1,5 +1,8 @@
 const FORMAT_VERSION = 1;
 
+// The only key outside a user's prefix: `{ id, email }` of the signed-in user.
+export const LAST_USER_KEY = `plateline/v${FORMAT_VERSION}/lastUser`;
+
 // Every stored value is a JSON object. Below a user's prefix:
 //   records/<collection>/<partition>   record id → { record, syncState }
 //   locations/<collection>/<shard>     record id → partition, for collections with several partitions

@@ -1,6 +1,13 @@
-import { DEVICE_KEY, parsePartitionKey, QUARANTINE_PREFIX, REDO_LOG_KEY, RESET_MARKER_KEY } from './keys.js';
+import {
+  DEVICE_KEY,
+  parsePartitionKey,
+  QUARANTINE_PREFIX,
+  REDO_LOG_KEY,
+  RESET_MARKER_KEY,
+  UNSENT_KEY,
+} from './keys.js';
 import { createSlotPatches, isUnsent } from './slots.js';
-import { applyPatch, parseStoredValue } from './storedValues.js';
+import { applyPatch, parseStoredValue, StorageReadError } from './storedValues.js';
 
 function applyPatchesByKey(valuesByKey, patches) {
   for (const patch of patches) {
@@ -9,22 +16,40 @@ function applyPatchesByKey(valuesByKey, patches) {
   }
 }
 
-/** Copies each value that does not parse under the quarantine prefix, where nothing reads or removes it. */
-async function readOrQuarantineValues(userStorage, keys, createId) {
-  const texts = await userStorage.readTexts(keys);
-  const valuesByKey = new Map();
-  for (const [index, key] of keys.entries()) {
-    try {
-      valuesByKey.set(key, parseStoredValue(key, texts[index]));
-    } catch {
-      await userStorage.writeText(`${QUARANTINE_PREFIX}${createId()}/${key}`, texts[index]);
-    }
+/** Resolves to null for a damaged value. Text that does not parse is copied to the quarantine, which nothing reads. */
+async function readOrQuarantineValue(key, { userStorage, createId, discardsUnreadable }) {
+  let text;
+  try {
+    [text] = await userStorage.readTexts([key]);
+  } catch (error) {
+    if (discardsUnreadable) return null;
+    throw new StorageReadError(key, error);
   }
+
+  try {
+    return parseStoredValue(key, text);
+  } catch {
+    await userStorage.writeText(`${QUARANTINE_PREFIX}${createId()}/${key}`, text);
+    return null;
+  }
+}
+
+/** Reads only the partitions that the unsent index lists, or all of them when the index cannot be trusted. */
+async function readLocalValues(keys, readValue) {
+  const redoLog = await readValue(REDO_LOG_KEY);
+  const unsentIndex = await readValue(UNSENT_KEY);
+  const isCandidate = (key) => !redoLog || !unsentIndex || unsentIndex[key];
+
+  const valuesByKey = new Map();
+  for (const key of [DEVICE_KEY, ...keys.filter(parsePartitionKey).filter(isCandidate)]) {
+    valuesByKey.set(key, (await readValue(key)) ?? {});
+  }
+  applyPatchesByKey(valuesByKey, redoLog?.patches ?? []);
   return valuesByKey;
 }
 
 function selectRetainedValues(valuesByKey) {
-  const retainedValues = new Map([[DEVICE_KEY, valuesByKey.get(DEVICE_KEY) ?? {}]]);
+  const retainedValues = new Map([[DEVICE_KEY, valuesByKey.get(DEVICE_KEY)]]);
   for (const [key, storedValue] of valuesByKey) {
     const collection = parsePartitionKey(key)?.collection;
     const unsentSlots = collection ? Object.values(storedValue).filter(isUnsent) : [];
@@ -38,15 +63,15 @@ function selectRetainedValues(valuesByKey) {
 
 /**
  * Reduces a closed journal to its unsent records and device values; the next sync downloads the rest again.
- * The marker makes `openJournal` repeat an interrupted run.
+ * The marker makes `openJournal` repeat an interrupted run. A rejected read may be temporary, so it rejects the run
+ * before any removal, unless `discardsUnreadable` is set.
  */
-export async function removeSyncedRecords(userStorage, createId) {
+export async function removeSyncedRecords(userStorage, createId, { discardsUnreadable = false } = {}) {
   const keys = (await userStorage.listKeys()).filter(
     (key) => key !== RESET_MARKER_KEY && !key.startsWith(QUARANTINE_PREFIX),
   );
-  const valuesByKey = await readOrQuarantineValues(userStorage, keys, createId);
-  applyPatchesByKey(valuesByKey, valuesByKey.get(REDO_LOG_KEY)?.patches ?? []);
-  const retainedValues = selectRetainedValues(valuesByKey);
+  const readValue = (key) => readOrQuarantineValue(key, { userStorage, createId, discardsUnreadable });
+  const retainedValues = selectRetainedValues(await readLocalValues(keys, readValue));
 
   await userStorage.writeText(RESET_MARKER_KEY, '{}');
   for (const [key, storedValue] of retainedValues) await userStorage.writeText(key, JSON.stringify(storedValue));
