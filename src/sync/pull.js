@@ -2,6 +2,7 @@ import { isNewerVersion } from '@plateline/domain';
 import { chunk } from 'es-toolkit';
 
 // A cursor is `{ syncedAtMs, backfillPosition }`. `backfillPosition` is null once the whole history is stored.
+// A page that arrives after `signal` aborted saves no cursor, because a later pull may already have advanced it.
 
 export const PAGE_SIZE = 250;
 // Server timestamps do not follow commit order, so each pull reads this far behind its cursor.
@@ -33,25 +34,24 @@ async function mergeRecords(journal, collection, records) {
 }
 
 /** On a phone without a cursor, stores the most recent page of `collection`. */
-export async function pullFirstPage({ journal, remote, collection }) {
+export async function pullFirstPage({ journal, remote, collection, signal }) {
   if (getCursor(journal, collection)) return;
 
   // Read before the page, so that the listener covers every write made while the pages are read.
   const syncedAtMs = await remote.getLatestSyncedAt(collection);
   const { records, nextPosition } = await remote.listPage(collection, { position: null, limit: PAGE_SIZE });
   await mergeRecords(journal, collection, records);
-  await updateCursor(journal, collection, { syncedAtMs, backfillPosition: nextPosition });
+  if (!signal.aborted) await updateCursor(journal, collection, { syncedAtMs, backfillPosition: nextPosition });
 }
 
-/** Stores the next page of older records. Resolves to false when none remained. */
-export async function pullOlderPage({ journal, remote, collection }) {
-  const position = getCursor(journal, collection).backfillPosition;
-  if (position === null) return false;
-
-  const { records, nextPosition } = await remote.listPage(collection, { position, limit: PAGE_SIZE });
-  await mergeRecords(journal, collection, records);
-  await updateCursor(journal, collection, { backfillPosition: nextPosition });
-  return true;
+/** Stores the rest of `collection`, page by page from the most recent. */
+export async function pullOlderPages({ journal, remote, collection, signal }) {
+  while (!signal.aborted && getCursor(journal, collection).backfillPosition !== null) {
+    const position = getCursor(journal, collection).backfillPosition;
+    const { records, nextPosition } = await remote.listPage(collection, { position, limit: PAGE_SIZE });
+    await mergeRecords(journal, collection, records);
+    if (!signal.aborted) await updateCursor(journal, collection, { backfillPosition: nextPosition });
+  }
 }
 
 /**

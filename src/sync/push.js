@@ -2,6 +2,8 @@ import { isNewerVersion } from '@plateline/domain';
 import { chunk, isEqual } from 'es-toolkit';
 
 const PUSH_CONCURRENCY = 20;
+// Sending the same record again cannot succeed after one of these.
+const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
 
 export function listPendingItems(journal) {
   return journal.store.getState().unsentItems.filter((item) => item.syncState === 'pending');
@@ -20,7 +22,7 @@ async function pushItem(remote, { collection, record }) {
       getNextSlot: (slot) => (isSettled(slot) ? { record: serverRecord, syncState: 'synced' } : null),
     };
   } catch (error) {
-    if (error.code !== 'permission-denied') throw error;
+    if (!REFUSAL_CODES.includes(error.code)) throw error;
     return { ...reference, getNextSlot: (slot) => (isUnchanged(slot) ? { record, syncState: 'failed' } : null) };
   }
 }

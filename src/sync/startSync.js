@@ -1,7 +1,7 @@
 import { COLLECTION_NAMES } from '@plateline/domain';
 import { limitAsync } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { listenForChanges, pullFirstPage, pullOlderPage } from './pull.js';
+import { listenForChanges, pullFirstPage, pullOlderPages } from './pull.js';
 import { listPendingItems, pushPendingRecords, requeueFailedRecords } from './push.js';
 import { retryUntilAborted } from './retryUntilAborted.js';
 
@@ -11,46 +11,64 @@ import { retryUntilAborted } from './retryUntilAborted.js';
  */
 export function startSync({ journal, remote, deviceStatus }) {
   // The server has answered for the profile since launch (`isProfileConfirmed`) or since the last restart
-  // (`isProfileCurrent`). `error` is the latest failure.
+  // (`isProfileCurrent`). `error` belongs to a task that is still failing.
   const store = createStore(() => ({ isProfileConfirmed: false, isProfileCurrent: false, error: null }));
-  const onError = (error) => store.setState({ error });
+  const errorsByTask = new Map();
   const pushPending = limitAsync(() => pushPendingRecords({ journal, remote }), 1);
   let controller = new AbortController();
 
-  function startPushing(signal) {
-    const pushWithRetry = limitAsync(async () => {
-      if (listPendingItems(journal).length === 0) return;
-      await retryUntilAborted(() => pushPending().then(() => onError(null)), { signal, onError });
-    }, 1);
+  function setTaskError(taskName, error) {
+    if (error) errorsByTask.set(taskName, error);
+    else if (!errorsByTask.delete(taskName)) return;
+    store.setState({ error: [...errorsByTask.values()].at(-1) ?? null });
+  }
 
-    const unsubscribe = journal.store.subscribe(pushWithRetry);
+  async function runTask(taskName, signal, operation) {
+    await retryUntilAborted(operation, { signal, onError: (error) => setTaskError(taskName, error) });
+    if (!signal.aborted) setTaskError(taskName, null);
+  }
+
+  function startPushing(signal) {
+    let isPushing = false;
+    async function pushWhilePending() {
+      if (isPushing) return;
+      isPushing = true;
+      while (!signal.aborted && listPendingItems(journal).length > 0) await runTask('push', signal, pushPending);
+      isPushing = false;
+    }
+
+    const unsubscribe = journal.store.subscribe(pushWhilePending);
     signal.addEventListener('abort', unsubscribe);
-    pushWithRetry();
+    pushWhilePending();
+  }
+
+  function startListening(pull) {
+    const taskName = `listen/${pull.collection}`;
+    function onCurrent() {
+      if (pull.signal.aborted) return;
+      setTaskError(taskName, null);
+      if (pull.collection === 'profile') store.setState({ isProfileConfirmed: true, isProfileCurrent: true });
+    }
+    runTask(taskName, pull.signal, () => listenForChanges({ ...pull, onCurrent }));
   }
 
   async function startPulling(signal) {
-    const runWithRetry = (operation) => retryUntilAborted(operation, { signal, onError });
-    const pulls = COLLECTION_NAMES.map((collection) => ({ journal, remote, collection }));
-    await Promise.all(pulls.map((pull) => runWithRetry(() => pullFirstPage(pull))));
+    const pulls = COLLECTION_NAMES.map((collection) => ({ journal, remote, collection, signal }));
+    const pullEachCollection = (pullPages) =>
+      Promise.all(pulls.map((pull) => runTask(`pages/${pull.collection}`, signal, () => pullPages(pull))));
 
-    for (const pull of pulls) {
-      const onCurrent = () => {
-        if (pull.collection === 'profile')
-          store.setState({ isProfileConfirmed: true, isProfileCurrent: true, error: null });
-      };
-      runWithRetry(() => listenForChanges({ ...pull, signal, onCurrent }));
-    }
-
-    await runWithRetry(async () => {
-      let hasMore = true;
-      while (hasMore && !signal.aborted) hasMore = (await Promise.all(pulls.map(pullOlderPage))).includes(true);
-    });
+    await pullEachCollection(pullFirstPage);
+    pulls.forEach(startListening);
+    await pullEachCollection(pullOlderPages);
   }
 
   function restart() {
     controller.abort();
     controller = new AbortController();
+    errorsByTask.clear();
     store.setState({ isProfileCurrent: false, error: null });
+    // The user may have left the app to free space.
+    if (journal.store.getState().writeError) journal.flush();
     startPushing(controller.signal);
     if (deviceStatus.getState().isForeground) startPulling(controller.signal);
   }
@@ -64,7 +82,8 @@ export function startSync({ journal, remote, deviceStatus }) {
     pushPending,
     async retry() {
       await requeueFailedRecords(journal);
-      restart();
+      // Only `stop` leaves the current controller aborted.
+      if (!controller.signal.aborted) restart();
     },
     stop() {
       unsubscribeFromDevice();
