@@ -10,8 +10,9 @@ import { App } from '@/App';
 import { createBilling } from '@/services/billing';
 import { systemClock } from '@/services/clock';
 import { createDeviceStatus } from '@/services/deviceStatus';
-import { files } from '@/services/files';
+import { files, removeSharedFiles } from '@/services/files';
 import { createBackendServices } from '@/services/firebase/backendServices';
+import { startReconnecting } from '@/services/firebase/reconnection';
 import { haptics } from '@/services/haptics';
 import { createHealthStore } from '@/services/health/healthStore';
 import { createNotifications } from '@/services/notifications';
@@ -35,9 +36,10 @@ const firebaseApp = initializeApp({
   projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   appId: settings.EXPO_PUBLIC_FIREBASE_APP_ID,
 });
+const firestore = getFirestore(firebaseApp);
 const backendServices = createBackendServices({
   auth: initializeAuth(firebaseApp, { persistence: getReactNativePersistence(AsyncStorage) }),
-  firestore: getFirestore(firebaseApp),
+  firestore,
   functions: getFunctions(firebaseApp),
 });
 
@@ -62,4 +64,6 @@ const services = {
   system,
 };
 
+startReconnecting(firestore, services.deviceStatus);
+removeSharedFiles();
 registerRootComponent(() => <App services={services} />);

@@ -16,8 +16,10 @@ export function createAuthService(auth) {
     signIn: ({ email, password }) => signInWithEmailAndPassword(auth, email, password),
     createAccount: ({ email, password }) => createUserWithEmailAndPassword(auth, email, password),
     sendPasswordReset: ({ email }) => sendPasswordResetEmail(auth, email),
-    reauthenticate: ({ email, password }) =>
-      reauthenticateWithCredential(auth.currentUser, EmailAuthProvider.credential(email, password)),
+    async reauthenticate({ email, password }) {
+      await auth.authStateReady();
+      await reauthenticateWithCredential(auth.currentUser, EmailAuthProvider.credential(email, password));
+    },
     signOut: () => signOut(auth),
   };
 }

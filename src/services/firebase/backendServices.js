@@ -1,4 +1,5 @@
-import { httpsCallable } from 'firebase/functions';
+import { TimeoutError, withTimeout } from 'es-toolkit';
+import { FunctionsError, httpsCallable } from 'firebase/functions';
 import { createAuthService } from './authService';
 import { createRemoteJournal } from './remoteJournal';
 
@@ -8,13 +9,18 @@ export function createBackendServices({ auth, firestore, functions }) {
    * gives `functions/internal` and a timeout `functions/deadline-exceeded`.
    */
   async function callFunction(name, payload = {}, { timeoutMs = 30_000 } = {}) {
-    const { data } = await httpsCallable(functions, name, { timeout: timeoutMs })(payload);
+    const callable = httpsCallable(functions, name, { timeout: timeoutMs });
+    // The SDK's timeout starts only after it has an ID token, whose refresh takes 60 s to fail on a dead connection.
+    const { data } = await withTimeout(() => callable(payload), timeoutMs).catch((error) => {
+      if (!(error instanceof TimeoutError)) throw error;
+      throw new FunctionsError('deadline-exceeded', `Callable ${name} exceeded timeoutMs ${timeoutMs}`);
+    });
     return data;
   }
 
   return {
     auth: createAuthService(auth),
-    createRemoteJournal: (userId) => createRemoteJournal(firestore, userId),
+    createRemoteJournal: (userId) => createRemoteJournal({ auth, firestore }, userId),
     callFunction,
   };
 }

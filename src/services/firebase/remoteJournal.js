@@ -18,6 +18,8 @@ import {
 
 // Without this option, a listener is not told when cached results turn out to be current.
 const LISTENER_OPTIONS = { includeMetadataChanges: true };
+// Sync has its own retries. On a dead connection each attempt takes 15 s, and the default of five delays every push.
+const TRANSACTION_OPTIONS = { maxAttempts: 2 };
 
 /** Skips missing documents. Rules check only the type and size of a list, so a document can still be invalid. */
 function parseDocuments(collection, documents) {
@@ -35,7 +37,7 @@ function getLatestSyncedAtMs(documents) {
 }
 
 /** One user's records in Firestore, as the sync code needs them. */
-export function createRemoteJournal(firestore, userId) {
+export function createRemoteJournal({ auth, firestore }, userId) {
   const profileReference = doc(firestore, 'users', userId);
   const createQuery = (collection, ...constraints) =>
     query(getCollection(profileReference, collection), ...constraints);
@@ -43,11 +45,17 @@ export function createRemoteJournal(firestore, userId) {
   /** Resolves to the version that the server holds afterwards. */
   function writeIfNewer(collection, record) {
     const reference = collection === 'profile' ? profileReference : doc(profileReference, collection, record.id);
-    return runTransaction(firestore, async (transaction) => {
+    async function writeRecord(transaction) {
       const [serverRecord] = parseDocuments(collection, [await transaction.get(reference)]);
       if (!isNewerVersion(record, serverRecord)) return serverRecord;
       transaction.set(reference, { ...record, syncedAt: serverTimestamp() });
       return record;
+    }
+
+    return runTransaction(firestore, writeRecord, TRANSACTION_OPTIONS).catch((error) => {
+      // After a sign-out, permission-denied is about the credentials and must not mark the record as refused.
+      if (auth.currentUser?.uid === userId) throw error;
+      throw new Error(`User ${userId} is not signed in`, { cause: error });
     });
   }
 
