@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
@@ -9,7 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AccountGate, ProfileGate } from '@/features/account';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import { RecoveryBoundary, ToastProvider } from '@/shared/components';
+import { RecoveryBoundary, SheetProvider, ToastProvider } from '@/shared/components';
 import { ServicesContext } from '@/shared/state';
 import { colors } from '@/shared/theme';
 
@@ -30,7 +29,7 @@ function SignedInApp() {
     () =>
       new QueryClient({
         defaultOptions: {
-          queries: { retry: false, networkMode: 'always', gcTime: Infinity },
+          queries: { retry: false, networkMode: 'always' },
           mutations: { networkMode: 'always', gcTime: 0 },
         },
       }),
@@ -41,11 +40,11 @@ function SignedInApp() {
     <QueryClientProvider client={queryClient}>
       <NavigationContainer theme={NAVIGATION_THEME}>
         <ToastProvider>
-          <PortalProvider>
+          <SheetProvider>
             <ProfileGate>
               <RootNavigator />
             </ProfileGate>
-          </PortalProvider>
+          </SheetProvider>
         </ToastProvider>
       </NavigationContainer>
     </QueryClientProvider>

@@ -102,5 +102,6 @@ const styles = StyleSheet.create({
   header: { ...layoutStyles.row, minHeight: sizes.touchTarget + spacing.lg, paddingVertical: spacing.sm },
   content: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
   fixedBody: { flex: 1, gap: spacing.sm },
-  footer: { gap: spacing.sm, paddingVertical: spacing.sm },
+  // Opaque, because the keyboard lifts it over the body.
+  footer: { gap: spacing.sm, paddingVertical: spacing.sm, backgroundColor: colors.background },
 });

@@ -1,12 +1,15 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useId } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBackButton } from '../hooks';
+import { useBackButton, useKeyboardDismissal } from '../hooks';
 import { colors, layoutStyles, radius, sizes, spacing, textStyles, zIndexes } from '../theme';
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './SheetProvider';
 
 export const IsInSheetContext = createContext(false);
 // BottomSheet remounts its footer when `footerComponent` changes, so a fixed component reads the content from here.
@@ -27,60 +30,80 @@ function Backdrop(backdropProps) {
 function Footer(footerProps) {
   const content = useContext(FooterContentContext);
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const paddingBottom = (isKeyboardVisible ? 0 : insets.bottom) + spacing.md;
 
   return (
     <BottomSheetFooter {...footerProps}>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{content}</View>
+      <View style={[styles.footer, { paddingBottom }]}>{content}</View>
     </BottomSheetFooter>
   );
 }
 
-/**
- * A bottom sheet that is open while mounted, so its form starts fresh each time. `onClose` must unmount it.
- * `footer` stays visible above the keyboard. The content renders in a portal, outside the screen's route context.
- */
-export function Sheet({ title, subtitle, accessory, footer, onClose, children }) {
+function SheetDialog({ title, subtitle, accessory, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-
-  useBackButton(onClose);
+  useSheetRegistration();
 
   return (
-    <Portal>
-      <View aria-modal role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.overlay}>
-        <FooterContentContext value={footer}>
-          <BottomSheet
-            accessible={false}
-            enablePanDownToClose
-            keyboardBlurBehavior="restore"
-            topInset={insets.top + spacing.sm}
-            backdropComponent={Backdrop}
-            footerComponent={Footer}
-            style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
-            backgroundStyle={styles.background}
-            handleIndicatorStyle={styles.handle}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
-              <View style={styles.content}>
-                <View style={layoutStyles.row}>
-                  <View style={layoutStyles.fill}>
-                    <Text role="heading" style={textStyles.title}>
-                      {title}
-                    </Text>
-                    {subtitle ? <Text style={textStyles.secondary}>{subtitle}</Text> : null}
-                  </View>
-                  {accessory}
-                  <IconButton icon={X} label="Close" onPress={onClose} />
+    <View
+      accessibilityViewIsModal
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={styles.overlay}
+    >
+      <FooterContentContext value={footer}>
+        <BottomSheet
+          accessible={false}
+          enablePanDownToClose
+          keyboardBlurBehavior="restore"
+          topInset={insets.top + spacing.sm}
+          backdropComponent={Backdrop}
+          footerComponent={Footer}
+          style={{ marginHorizontal: Math.max(0, (width - sizes.maxContentWidth) / 2) }}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+            <View style={styles.content}>
+              <View style={layoutStyles.row}>
+                <View style={layoutStyles.fill}>
+                  <Text role="heading" style={textStyles.title}>
+                    {title}
+                  </Text>
+                  {subtitle ? <Text style={textStyles.secondary}>{subtitle}</Text> : null}
                 </View>
-                <IsInSheetContext value>{children}</IsInSheetContext>
+                {accessory}
+                <IconButton icon={X} label="Close" onPress={onClose} />
               </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </FooterContentContext>
-      </View>
-    </Portal>
+              <IsInSheetContext value>{children}</IsInSheetContext>
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </FooterContentContext>
+    </View>
   );
+}
+
+function SheetPortal(sheetProps) {
+  // The portal host renders its nodes without keys, so a sheet that replaces another would inherit its state.
+  const key = useId();
+  // BottomSheet learns the keyboard's height only from an event after it has mounted.
+  const isKeyboardDismissed = useKeyboardDismissal();
+  useBackButton(sheetProps.onClose);
+
+  return <Portal>{isKeyboardDismissed && <SheetDialog key={key} {...sheetProps} />}</Portal>;
+}
+
+/**
+ * A bottom sheet that is open while mounted, so its form starts fresh each time. `onClose` must unmount it.
+ * `footer` stays visible above the keyboard. The content renders in a portal, outside the screen's route context, and
+ * is not shown while another screen covers its own.
+ */
+export function Sheet(sheetProps) {
+  return useIsFocused() ? <SheetPortal {...sheetProps} /> : null;
 }
 
 const styles = StyleSheet.create({

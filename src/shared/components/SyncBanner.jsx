@@ -2,6 +2,7 @@ import { formatCalendarDate } from '@plateline/domain';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useStore } from 'zustand';
+import { StorageReadError } from '@/storage';
 import { isBackfilling } from '@/sync';
 import { useDeviceStatus } from '../hooks';
 import { useAccount } from '../state';
@@ -13,7 +14,7 @@ function formatChangeCount(count) {
 
 /** Shows the most urgent storage or sync condition, and nothing when there is none. */
 export function SyncBanner() {
-  const { journal, sync } = useAccount();
+  const { journal, sync, restoreFromServer } = useAccount();
   const { unsentItems, cursors, writeError } = useStore(journal.store);
   const syncError = useStore(sync.store, ({ error }) => error);
   const { isOnline } = useDeviceStatus();
@@ -26,6 +27,26 @@ export function SyncBanner() {
         message="This phone couldn’t store your latest changes. Free up some space before you close the app."
         actionLabel="Try again"
         onAction={journal.flush}
+      />
+    );
+  }
+  if (syncError instanceof StorageReadError) {
+    return (
+      <Banner
+        tone="error"
+        message="Part of the journal on this phone won’t open, so it can’t be kept up to date."
+        actionLabel="Download again"
+        onAction={restoreFromServer}
+      />
+    );
+  }
+  if (syncError?.code === 'permission-denied') {
+    return (
+      <Banner
+        tone="error"
+        message="Your account can’t be opened. If you started deleting it, finish with Delete account in Settings."
+        actionLabel="Try again"
+        onAction={sync.retry}
       />
     );
   }

@@ -1,13 +1,14 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, useState } from 'react';
+import { useContext, useImperativeHandle, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet, Text, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, Text, TextInput, View } from 'react-native';
 import { colors, layoutStyles, sizes, spacing, surfaceStyles, textStyles } from '../theme';
 import { FieldFrame } from './FieldFrame';
 import { IsInSheetContext } from './Sheet';
 
 /** `inputMode` 'decimal' or 'numeric' makes a number field: its keypad opens with the value selected. */
 export function TextField({
+  ref,
   label,
   isLabelHidden,
   hint,
@@ -22,6 +23,15 @@ export function TextField({
   const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
   const isNumber = inputProps.inputMode === 'decimal' || inputProps.inputMode === 'numeric';
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current, []);
+
+  function handleFocus() {
+    setIsFocused(true);
+    // iOS ignores `selectTextOnFocus` for `autoFocus`, so typing would append to the value.
+    if (isNumber && inputProps.value && Platform.OS === 'ios')
+      inputRef.current.setSelection(0, inputProps.value.length);
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -33,12 +43,13 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focusedBox, error && styles.invalidBox]}>
         {Icon && <Icon size={sizes.smallIcon} color={colors.textTertiary} />}
         <Input
+          ref={inputRef}
           aria-label={label}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textTertiary}
           selectTextOnFocus={isNumber}
           style={[styles.input, isNumber && textStyles.number]}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           {...inputProps}
         />

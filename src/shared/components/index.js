@@ -17,6 +17,7 @@ export * from './RecoveryBoundary';
 export * from './Screen';
 export * from './Section';
 export * from './Sheet';
+export { SheetProvider } from './SheetProvider';
 export * from './SwitchRow';
 export * from './SyncBanner';
 export * from './TextField';

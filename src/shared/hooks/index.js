@@ -7,6 +7,7 @@ export * from './useExpenditureEstimate';
 export * from './useIsWide';
 export * from './useJournalState';
 export * from './useJournalWrite';
+export * from './useKeyboardDismissal';
 export * from './useRecords';
 export * from './useSchemaForm';
 export * from './useSingleFlight';

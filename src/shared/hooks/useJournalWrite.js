@@ -1,4 +1,6 @@
 import { useCallback } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+import { StorageReadError } from '@/storage';
 import { useJournal, useServices, useToast } from '../state';
 
 /**
@@ -10,12 +12,15 @@ export function useJournalWrite() {
   const journal = useJournal();
   const { haptics } = useServices();
   const showToast = useToast();
+  const { showBoundary } = useErrorBoundary();
 
   return useCallback(
     (changes, { undoMessage } = {}) => {
       function handleError(error) {
         console.warn('Journal write failed', error);
         showToast({ message: 'That couldn’t be saved. Please try again.' });
+        // Trying again cannot repair a damaged value; the recovery screen can.
+        if (error instanceof StorageReadError) showBoundary(error);
         return null;
       }
 
@@ -26,6 +31,6 @@ export function useJournalWrite() {
         return records;
       }, handleError);
     },
-    [journal, haptics, showToast],
+    [journal, haptics, showToast, showBoundary],
   );
 }

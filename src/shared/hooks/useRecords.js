@@ -14,19 +14,20 @@ export function useRecords(collection, query = {}, { keepsPrevious = false } = {
   const journal = useJournal();
   const { showBoundary } = useErrorBoundary();
   const records = useStore(journal.store, () => journal.peekRecords(collection, query));
-  const [, setLoadCount] = useState(0);
+  const [loadCount, setLoadCount] = useState(0);
   const [previousRecords, setPreviousRecords] = useState(NO_RECORDS);
   const isLoading = records === null;
   const serializedQuery = JSON.stringify(query);
 
   if (keepsPrevious && records && records !== previousRecords) setPreviousRecords(records);
 
+  // `loadCount` repeats the load when a write since the last one made the query need another value.
   useEffect(() => {
     if (!isLoading) return;
     journal
       .listRecords(collection, JSON.parse(serializedQuery))
       .then(() => setLoadCount((count) => count + 1), showBoundary);
-  }, [journal, collection, serializedQuery, isLoading, showBoundary]);
+  }, [journal, collection, serializedQuery, isLoading, loadCount, showBoundary]);
 
   return { records: records ?? previousRecords, isLoading };
 }
