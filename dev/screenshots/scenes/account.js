@@ -1,3 +1,5 @@
+import { DELETED_USERS_COLLECTION } from '../../../functions/src/serverCollections.js';
+import { adminFirestore } from '../../emulatorAdmin.js';
 import { seedDemoJournal } from '../../seed/demoJournal.js';
 
 export const scenes = [
@@ -29,6 +31,16 @@ export const scenes = [
         await tapControl('Continue');
       }
       await capture('onboarding-health');
+    },
+  },
+  {
+    name: 'account-interrupted-deletion',
+    seed: ({ userId, now }) => adminFirestore.collection(DELETED_USERS_COLLECTION).doc(userId).set({ deletedAt: now }),
+    async play({ capture, tapControl, waitForText }) {
+      await waitForText('can’t be opened');
+      await capture('interrupted-deletion');
+      await tapControl('Finish deleting');
+      await capture('interrupted-deletion-confirm');
     },
   },
   {

@@ -1,25 +1,26 @@
 import { limitAsync } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { createUserStorage, openJournal, removeSyncedRecords } from '@/storage';
+import { createUserStorage, openJournal, readLastUser, removeSyncedRecords, writeLastUser } from '@/storage';
 import { startSync } from '@/sync';
 
 const DELETION_TIMEOUT_MS = 300_000;
+
+/** For a step whose failure must not keep a user from signing in or out. Resolves to null when `step` rejects. */
+function warnOnFailure(stepName, step) {
+  return step.catch((error) => {
+    console.warn(`${stepName} failed`, error);
+    return null;
+  });
+}
 
 /**
  * Opens and closes the signed-in user's journal and its sync. Transitions run one at a time, so two journals never
  * write the same keys. `status` is 'loading', 'signedOut', 'ready' (with `account`) or 'failed' (with `error`).
  */
-export function createAccountController({
-  auth,
-  storage,
-  clock,
-  createId,
-  createRemoteJournal,
-  deviceStatus,
-  notifications,
-  callFunction,
-}) {
+export function createAccountController(services) {
+  const { auth, storage, clock, createId, createRemoteJournal, deviceStatus, notifications } = services;
   const store = createStore(() => ({ status: 'loading' }));
+  const runInOrder = limitAsync((operation) => operation(), 1);
   let user = null;
 
   async function closeAccount() {
@@ -31,53 +32,95 @@ export function createAccountController({
 
   async function openAccount() {
     if (!user) return { status: 'signedOut' };
-    const journal = await openJournal({ userStorage: createUserStorage(storage, user.id), clock, createId });
-    const sync = startSync({ journal, remote: createRemoteJournal(user.id), deviceStatus });
-    return {
-      status: 'ready',
-      account: { id: createId(), user, journal, sync, signOut: auth.signOut, restoreFromServer, deleteAccount },
+    const userId = user.id;
+    const journal = await openJournal({ userStorage: createUserStorage(storage, userId), clock, createId });
+    const account = {
+      id: createId(),
+      user,
+      journal,
+      sync: startSync({ journal, remote: createRemoteJournal(userId), deviceStatus }),
+      services: { ...services, callFunction: (...callArguments) => callFunctionAs(userId, ...callArguments) },
+      signOut: auth.signOut,
+      restoreFromServer,
+      deleteAccount: () => deleteAccount(userId),
     };
+    return { status: 'ready', account };
   }
 
-  const runTransition = limitAsync(async (whileClosed) => {
+  async function reopenAccount(whileClosed) {
     await closeAccount();
     try {
-      await whileClosed();
+      await whileClosed?.();
       store.setState(await openAccount(), true);
     } catch (error) {
       store.setState({ status: 'failed', error }, true);
     }
-  }, 1);
+  }
+
+  function runTransition(whileClosed) {
+    return runInOrder(() => reopenAccount(whileClosed));
+  }
+
+  /** A request carries the token of whoever is signed in, so work that outlives its account must not send one. */
+  async function callFunctionAs(userId, ...callArguments) {
+    if (user?.id !== userId) {
+      throw Object.assign(new Error(`User ${userId} is no longer signed in`), { code: 'functions/unauthenticated' });
+    }
+    return services.callFunction(...callArguments);
+  }
 
   function restoreFromServer() {
-    return runTransition(() => removeSyncedRecords(createUserStorage(storage, user.id), createId));
+    return runTransition(
+      () => user && removeSyncedRecords(createUserStorage(storage, user.id), createId, { discardsUnreadable: true }),
+    );
   }
 
   /** Rejects, leaving the local copy as it is, when the server does not confirm the deletion. */
-  async function deleteAccount() {
-    const userStorage = createUserStorage(storage, user.id);
-    await callFunction('deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
-    await runTransition(async () => {
-      user = null;
-      await Promise.all((await userStorage.listKeys()).map(userStorage.removeKey));
-      await notifications.cancelAll();
-      await auth.signOut();
+  async function deleteAccount(userId) {
+    const userStorage = createUserStorage(storage, userId);
+    const removeLocalCopy = async () => Promise.all((await userStorage.listKeys()).map(userStorage.removeKey));
+
+    await callFunctionAs(userId, 'deleteAccount', {}, { timeoutMs: DELETION_TIMEOUT_MS });
+    await runInOrder(async () => {
+      // Someone else may have signed in during the call.
+      if (user?.id !== userId) return removeLocalCopy();
+      return reopenAccount(async () => {
+        await replaceUser(null);
+        await removeLocalCopy();
+        await auth.signOut();
+      });
     });
   }
 
-  function switchUser(nextUser) {
-    return runTransition(async () => {
-      const previousUser = user;
-      user = nextUser;
-      if (!previousUser || previousUser.id === nextUser?.id) return;
-      await notifications.cancelAll();
-      await removeSyncedRecords(createUserStorage(storage, previousUser.id), createId);
-    });
+  async function replaceUser(nextUser) {
+    const previousUser = user;
+    user = nextUser;
+    await warnOnFailure('writeLastUser', writeLastUser(storage, nextUser));
+    if (!previousUser || previousUser.id === nextUser?.id) return;
+
+    const previousStorage = createUserStorage(storage, previousUser.id);
+    await warnOnFailure('removeSyncedRecords', removeSyncedRecords(previousStorage, createId));
+    await warnOnFailure('notifications.cancelAll', notifications.cancelAll());
   }
 
   /** Follows the auth state until the returned function is called. */
   function start() {
-    const unsubscribe = auth.subscribe(switchUser);
+    let hasAuthState = false;
+
+    // Firebase checks a stored session with its server before it reports it, for up to 60 s on a dead connection.
+    runInOrder(async () => {
+      user = await warnOnFailure('readLastUser', readLastUser(storage));
+      if (user && !hasAuthState) await reopenAccount();
+    });
+
+    const unsubscribe = auth.subscribe((nextUser) => {
+      hasAuthState = true;
+      runInOrder(async () => {
+        const isAlreadyOpen = nextUser && nextUser.id === store.getState().account?.user.id;
+        await (isAlreadyOpen ? replaceUser(nextUser) : reopenAccount(() => replaceUser(nextUser)));
+      });
+    });
+
     return () => {
       unsubscribe();
       runTransition(() => {
@@ -86,5 +129,5 @@ export function createAccountController({
     };
   }
 
-  return { store, start, reopen: () => runTransition(() => {}), restoreFromServer };
+  return { store, start, reopen: () => runTransition(), restoreFromServer };
 }

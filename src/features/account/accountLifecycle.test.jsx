@@ -42,6 +42,17 @@ test('the profile follows the phone to another time zone', async () => {
   await waitFor(async () => expect(await app.server.listRecords('profile')).toMatchObject([{ tz: 'Asia/Tokyo' }]));
 });
 
+test('changing units offline keeps a goal that was edited elsewhere', async () => {
+  const app = await renderApp();
+  await app.setOnline(false);
+  await app.server.writeRecord('profile', { id: app.userId, goal: 'gain', rateKgPerWeek: 0.25 });
+  await changeUnitsOffline(app);
+
+  await app.setOnline(true);
+
+  expect(await screen.findByText(/^Gain /)).toBeOnTheScreen();
+});
+
 describe('signing out', () => {
   test('removes synced records from the phone', async () => {
     const app = await renderApp({ records });
@@ -100,6 +111,17 @@ describe('recovery', () => {
     },
   );
 
+  test('offers a download when a pulled record belongs in a corrupt value', async () => {
+    const app = await renderApp();
+    const key = `plateline/v1/${app.userId}/records/foodEntries/2024-05-01`;
+    app.services.storage.texts.set(key, '{"trunc');
+    await app.server.writeRecord('foodEntries', buildEntry({ name: 'Muesli', date: '2024-05-01' }));
+
+    await tapControl('Download again');
+
+    await waitFor(() => expect(app.services.storage.texts.get(key)).toContain('Muesli'));
+  });
+
   test('a render error shows a screen from which the user can try again', async () => {
     const app = await renderApp({ records });
     const clockSpy = jest.spyOn(app.services.clock, 'now').mockReturnValue(new Date(NaN));
@@ -127,7 +149,49 @@ describe('with full storage', () => {
     expect(await screen.findByText(/Free up some space before you close the app/)).toBeOnTheScreen();
   });
 
+  test('warns that signing out can lose an unsent change', async () => {
+    await app.setOnline(false);
+    await tapControl('kg', 'radio');
+
+    await tapControl(/^Sign out of/);
+
+    expect(await screen.findByText(/signing out now can lose/)).toBeOnTheScreen();
+  });
+
   test('still sends the change to the account', async () => {
     await waitFor(async () => expect(await app.server.listRecords('profile')).toMatchObject([{ units: 'lb' }]));
+  });
+});
+
+describe('after an interrupted deletion', () => {
+  let app;
+  let deleteAccount;
+
+  beforeEach(async () => {
+    deleteAccount = jest.fn();
+    app = await renderApp({ isSignedIn: false, functions: { deleteAccount } });
+    jest.spyOn(app.server.remote, 'getLatestSyncedAt').mockRejectedValue({ code: 'permission-denied' });
+    await app.auth.signIn();
+    await tapControl('Finish deleting');
+  });
+
+  test('deletes nothing without a confirmation', async () => {
+    await tapControl('Cancel');
+
+    expect(deleteAccount).not.toHaveBeenCalled();
+  });
+
+  test('finishing it signs out', async () => {
+    await tapControl('Delete my account');
+
+    expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
+  });
+
+  test('asks for a new sign-in when the server needs a recent one', async () => {
+    deleteAccount.mockRejectedValue({ code: 'functions/failed-precondition' });
+
+    await tapControl('Delete my account');
+
+    expect(await screen.findByText(/sign out, sign in again/)).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { LoadingIndicator, RecoveryScreen } from '@/shared/components';
-import { AccountContext, useServices } from '@/shared/state';
+import { AccountContext, ServicesContext, useServices } from '@/shared/state';
 import { createAccountController } from '../accountController';
 import { SignInScreen } from '../screens/SignInScreen';
 
@@ -19,7 +19,7 @@ export function AccountGate({ children }) {
     return <RecoveryScreen error={error} onRetry={controller.reopen} onRestore={controller.restoreFromServer} />;
   return (
     <AccountContext key={account.id} value={account}>
-      {children}
+      <ServicesContext value={account.services}>{children}</ServicesContext>
     </AccountContext>
   );
 }

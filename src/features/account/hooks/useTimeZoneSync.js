@@ -14,8 +14,15 @@ export function useTimeZoneSync() {
   useEffect(() => {
     if (!isProfileCurrent) return;
     const tz = clock.getTimeZone();
-    journal.writeRecords([
-      { collection: 'profile', fields: { id: user.id, tz }, when: (profile) => profile.tz !== tz, isLowPriority: true },
-    ]);
+    journal
+      .writeRecords([
+        {
+          collection: 'profile',
+          fields: { id: user.id, tz },
+          when: (profile) => profile.tz !== tz,
+          isLowPriority: true,
+        },
+      ])
+      .catch((error) => console.warn(`Cannot save time zone ${tz}`, error));
   }, [isProfileCurrent, clock, journal, user.id]);
 }

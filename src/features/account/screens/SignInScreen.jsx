@@ -4,26 +4,46 @@ import { colors, spacing, textStyles } from '@/shared/theme';
 import { BrandMark } from '../components/BrandMark';
 import { PASSWORD_REQUIREMENT, useCredentialsForm } from '../hooks/useCredentialsForm';
 
-const SUBMIT_TITLES = { signIn: 'Sign in', createAccount: 'Create account', sendPasswordReset: 'Send reset link' };
+const TEXTS_BY_ACTION = {
+  signIn: {
+    heading: 'Plateline',
+    tagline: 'Food, training and weight in one journal, with targets that learn from your own numbers.',
+    submitTitle: 'Sign in',
+  },
+  createAccount: {
+    heading: 'Start your journal',
+    tagline: 'An account keeps your journal safe and brings it to every phone you use.',
+    submitTitle: 'Create account',
+  },
+  sendPasswordReset: {
+    heading: 'Reset password',
+    tagline: 'Enter your email address and we’ll send a link for choosing a new one.',
+    submitTitle: 'Send reset link',
+  },
+};
 
 export function SignInScreen() {
   const { form, action, selectAction, notice } = useCredentialsForm();
   const isReset = action === 'sendPasswordReset';
   const isNewAccount = action === 'createAccount';
+  const { heading, tagline, submitTitle } = TEXTS_BY_ACTION[action];
+
+  // Below the fields, the keyboard would cover the notice.
+  const footer = (
+    <>
+      {notice && <Banner {...notice} />}
+      <Button title={submitTitle} isBusy={form.formState.isSubmitting} onPress={form.submit} />
+    </>
+  );
 
   return (
-    <Screen
-      maxWidth={440}
-      footer={<Button title={SUBMIT_TITLES[action]} isBusy={form.formState.isSubmitting} onPress={form.submit} />}
-    >
+    <Screen maxWidth={440} footer={footer}>
       <View style={styles.introduction}>
         <BrandMark size={64} />
         <Text role="heading" style={textStyles.screenTitle}>
-          Plateline
+          {heading}
         </Text>
-        <Text style={styles.tagline}>
-          Food, training and weight in one journal, with targets that learn from your own numbers.
-        </Text>
+        <Text style={styles.tagline}>{tagline}</Text>
       </View>
       <FormField
         control={form.control}
@@ -49,7 +69,6 @@ export function SignInScreen() {
           onSubmitEditing={form.submit}
         />
       )}
-      {notice && <Banner {...notice} />}
       {action === 'signIn' ? (
         <View style={styles.links}>
           <Button isCompact variant="quiet" title="Create an account" onPress={() => selectAction('createAccount')} />

@@ -10,7 +10,15 @@ export function DeleteAccountScreen({ navigation }) {
     <DetailScreen
       title="Delete account"
       footer={
-        <Button title="Delete my account" variant="danger" isBusy={form.formState.isSubmitting} onPress={form.submit} />
+        <>
+          {errorMessage && <Banner tone="error" message={errorMessage} />}
+          <Button
+            title="Delete my account"
+            variant="danger"
+            isBusy={form.formState.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       <Text style={textStyles.body}>
@@ -31,7 +39,6 @@ export function DeleteAccountScreen({ navigation }) {
         autoCapitalize="none"
         autoComplete="current-password"
       />
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
     </DetailScreen>
   );
 }

@@ -6,7 +6,7 @@ import { HealthSyncRow } from '@/features/health';
 import { SubscriptionRow } from '@/features/subscription';
 import { ChoiceGroup, DetailScreen, ListRow, Section, SyncBanner } from '@/shared/components';
 import { useJournalWrite, useProfile } from '@/shared/hooks';
-import { useServices } from '@/shared/state';
+import { useServices, useToast } from '@/shared/state';
 import { colors } from '@/shared/theme';
 import { PlanSection } from '../components/PlanSection';
 import { SignOutRow } from '../components/SignOutRow';
@@ -15,29 +15,29 @@ export function SettingsScreen({ navigation }) {
   const { system, urls } = useServices();
   const profile = useProfile();
   const write = useJournalWrite();
+  const showToast = useToast();
+
+  // The profile syncs as one record. Low priority keeps this phone's copy of the goal from replacing a newer one.
+  function saveUnits(units) {
+    return write([{ collection: 'profile', fields: { id: profile.id, units }, isLowPriority: true }]);
+  }
+
+  function openPrivacyPolicy() {
+    return system.openUrl(urls.privacyPolicy).catch(() => showToast({ message: 'That page couldn’t be opened.' }));
+  }
 
   return (
     <DetailScreen title="Settings">
       <SyncBanner />
       <PlanSection />
-      <ChoiceGroup
-        label="Units"
-        options={UNIT_OPTIONS}
-        value={profile.units}
-        onChange={(units) => write([{ collection: 'profile', fields: { id: profile.id, units } }])}
-      />
+      <ChoiceGroup label="Units" options={UNIT_OPTIONS} value={profile.units} onChange={saveUnits} />
       <Section title="Services">
         <HealthSyncRow />
         <SubscriptionRow />
       </Section>
       <Section title="Your data">
         <ListRow icon={Download} title="Export" onPress={() => navigation.navigate('Export')} />
-        <ListRow
-          icon={ShieldCheck}
-          title="Privacy policy"
-          role="link"
-          onPress={() => system.openUrl(urls.privacyPolicy)}
-        />
+        <ListRow icon={ShieldCheck} title="Privacy policy" role="link" onPress={openPrivacyPolicy} />
       </Section>
       <Section title="Account">
         <SignOutRow />
