@@ -5,7 +5,14 @@ import { createSyncSimulation } from './syncSimulation.js';
 
 const RUN_OPTIONS = { seed: 20270112, numRuns: 300 };
 const WRITE_COMMANDS = ['writeOnPhone', 'writeOnPhone', 'writeOnPhone', 'writeOnServer', 'writeOnServer'];
-const FAULT_COMMANDS = ['goOffline', 'goOnline', 'toggleLostAcknowledgements', 'crashWhileWriting', 'signOutAndIn'];
+const FAULT_COMMANDS = [
+  'goOffline',
+  'goOnline',
+  'toggleCachedListening',
+  'toggleLostAcknowledgements',
+  'crashWhileWriting',
+  'signOutAndIn',
+];
 
 const clockSkewArbitrary = constantFrom(0, 0, -3_600_000, 3_600_000, -30);
 const stepArbitrary = record({
@@ -59,5 +66,11 @@ test('no stored write is lost, except to a newer one', async () => {
       );
 
     expect(durableVersions.filter(isLost)).toEqual([]);
+  });
+});
+
+test('an edit outranks the version that its phone showed, whatever the clock says', async () => {
+  await assertForEverySchedule(({ edits }) => {
+    expect(edits.filter(({ previous, next }) => !isNewerVersion(next, previous))).toEqual([]);
   });
 });

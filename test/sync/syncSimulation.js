@@ -7,7 +7,8 @@ import { limitWrites, openTestJournal, waitUntilIdle } from '../support/testJour
 
 /**
  * Two phones on the real storage and sync code, and a server writer. Each key of `commands` is one kind of event.
- * `durableVersions` collects every version that a phone stored or the server accepted.
+ * `durableVersions` collects every version that a phone stored or the server accepted, and `edits` each phone write
+ * with the version that it replaced.
  */
 export async function createSyncSimulation(clockSkewsMs) {
   let nowMs = Date.parse(NOW);
@@ -15,9 +16,15 @@ export async function createSyncSimulation(clockSkewsMs) {
   let idCount = 0;
   const createId = () => `id-${(idCount += 1)}`;
   const durableVersions = [];
+  const edits = [];
   // A server timestamp can precede its commit, so stamps arrive out of order.
   const server = createMemoryServer({ clock: { now: () => new Date(nowMs - stampLagMs) } });
-  const devices = clockSkewsMs.map((skewMs) => ({ skewMs, disk: createMemoryStorage(), losesAcknowledgements: false }));
+  const devices = clockSkewsMs.map((skewMs) => ({
+    skewMs,
+    disk: createMemoryStorage(),
+    losesAcknowledgements: false,
+    listensToCache: false,
+  }));
 
   async function launchDevice(device) {
     async function writeIfNewer(collection, record) {
@@ -28,9 +35,16 @@ export async function createSyncSimulation(clockSkewsMs) {
       return serverRecord;
     }
 
+    // Firestore's cache can hold a recent document without the earlier ones.
+    function subscribe(collection, options) {
+      if (!device.listensToCache) return server.remote.subscribe(collection, options);
+      options.onSnapshot({ records: [], latestSyncedAtMs: nowMs, isFromCache: true });
+      return () => {};
+    }
+
     const clock = { now: () => new Date(nowMs + device.skewMs) };
     device.phone = await startPhone({
-      remote: { ...server.remote, writeIfNewer },
+      remote: { ...server.remote, writeIfNewer, subscribe },
       storage: limitWrites(device.disk),
       clock,
       createId,
@@ -39,7 +53,13 @@ export async function createSyncSimulation(clockSkewsMs) {
 
   const commands = {
     async writeOnPhone({ phone: { journal } }, { fields }) {
-      const { records } = await journal.writeRecords([{ collection: 'foodEntries', fields: buildEntry(fields) }]);
+      let previous;
+      function when(current) {
+        previous = current;
+        return true;
+      }
+      const { records } = await journal.writeRecords([{ collection: 'foodEntries', fields: buildEntry(fields), when }]);
+      edits.push({ previous, next: records[0] });
       journal.flush().then((isStored) => isStored && durableVersions.push(...records));
     },
     async writeOnServer(_device, { fields }) {
@@ -47,6 +67,10 @@ export async function createSyncSimulation(clockSkewsMs) {
     },
     goOffline: ({ phone }) => phone.setOnline(false),
     goOnline: ({ phone }) => phone.setOnline(true),
+    toggleCachedListening(device) {
+      device.listensToCache = !device.listensToCache;
+      device.phone.setOnline(true);
+    },
     toggleLostAcknowledgements(device) {
       device.losesAcknowledgements = !device.losesAcknowledgements;
     },
@@ -78,6 +102,7 @@ export async function createSyncSimulation(clockSkewsMs) {
     const phoneStates = [];
     for (const device of devices) {
       device.losesAcknowledgements = false;
+      device.listensToCache = false;
       device.phone.setOnline(true);
     }
     await Promise.all(devices.map(({ phone }) => phone.sync.pushPending()));
@@ -95,7 +120,7 @@ export async function createSyncSimulation(clockSkewsMs) {
       position: null,
       limit: Infinity,
     });
-    return { phoneStates, serverVersions, durableVersions };
+    return { phoneStates, serverVersions, durableVersions, edits };
   }
 
   for (const device of devices) await launchDevice(device);
