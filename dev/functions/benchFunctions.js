@@ -1,8 +1,9 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 
-/** The baseline of the agent benchmark: a function that makes one Firestore read and nothing else. */
+export const BASELINE_DOCUMENT_PATH = 'bench/baseline';
+
+/** The baseline of the agent benchmark: a function that returns one Firestore document and does nothing else. */
 export const readOneDocument = onRequest(async (request, response) => {
-  const { exists } = await getFirestore().doc('bench/baseline').get();
-  response.json({ exists });
+  response.json((await getFirestore().doc(BASELINE_DOCUMENT_PATH).get()).data());
 });
