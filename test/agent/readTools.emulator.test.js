@@ -89,6 +89,14 @@ describe('for a user who never opens the app', () => {
 
     expect(await agent.call(name, input)).toMatchObject(expectedResult);
   });
+
+  test('concurrent calls all use the targets of the review that one of them creates', async () => {
+    const agent = await createLocalAgent({ records: buildReviewJournal() });
+
+    const days = await Promise.all([1, 2, 3].map(() => agent.call('get_day')));
+
+    expect(days.map(({ targets }) => targets.kcal)).toEqual([2050, 2050, 2050]);
+  });
 });
 
 test('get_reviews returns the newest reviews up to the limit', async () => {

@@ -8,7 +8,7 @@ import {
   shiftDate,
   TREND_WINDOW_DAYS,
 } from '@plateline/domain';
-import { compact, differenceBy, uniq, zipObject } from 'es-toolkit';
+import { differenceBy, zipObject } from 'es-toolkit';
 import { readSessionSetLogs, readTraining } from '../journal/readTraining.js';
 
 // Every query here is bounded by a date range or a limit, so a review costs the same however old the journal is.
@@ -42,14 +42,14 @@ async function readWeekTraining(reader, { weekStart, today }) {
     reader.listRecordsBetween('sessions', weekStart, shiftDate(weekStart, 6)),
   ]);
   const otherSessions = differenceBy(weekSessions, sessions, ({ id }) => id);
-  const exerciseIds = uniq(listProgramSlots(program).map(({ exerciseId }) => exerciseId));
-  const [otherSetLogs, ...exercises] = await Promise.all([
+  const exerciseIds = listProgramSlots(program).map(({ exerciseId }) => exerciseId);
+  const [otherSetLogs, exercises] = await Promise.all([
     readSessionSetLogs(reader, otherSessions),
-    ...exerciseIds.map((id) => reader.getRecord('exercises', id)),
+    reader.listRecordsById('exercises', exerciseIds),
   ]);
   return {
     training: { program, sessions: [...sessions, ...otherSessions], setLogs: [...setLogs, ...otherSetLogs] },
-    exercises: compact(exercises),
+    exercises,
   };
 }
 

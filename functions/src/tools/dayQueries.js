@@ -1,27 +1,22 @@
 import { sortEntries, sumNutrients } from '@plateline/domain';
-import { ensureDueReview } from '../review/ensureDueReview.js';
+import { readAfterDueReview } from '../review/readAfterDueReview.js';
 
 export function listRecordsOnDate(reader, collection, date) {
   return reader.listRecords(collection, (query) => query.where('date', '==', date));
 }
 
-/**
- * Resolves to the Targets in force on `date`; a date before the first Targets uses the first. A due review runs first,
- * so that targets adapt also for a user who never opens the app.
- */
-export async function loadTargets(context, date) {
-  const { journal, profile } = context;
-  await ensureDueReview(context, profile);
-  const targets = await journal.findFirstRecord('targets', (query) =>
+/** Resolves to the Targets in force on `date`; a date before the first Targets uses the first. */
+export async function readTargets(reader, date) {
+  const targets = await reader.findFirstRecord('targets', (query) =>
     query.where('effectiveFrom', '<=', date).orderBy('effectiveFrom', 'desc'),
   );
-  return targets ?? journal.findFirstRecord('targets', (query) => query.orderBy('effectiveFrom'));
+  return targets ?? reader.findFirstRecord('targets', (query) => query.orderBy('effectiveFrom'));
 }
 
 export async function loadFoodDay(context, date) {
   const [entries, targets] = await Promise.all([
     listRecordsOnDate(context.journal, 'foodEntries', date),
-    loadTargets(context, date),
+    readAfterDueReview(context, () => readTargets(context.journal, date)),
   ]);
   return { entries: sortEntries(entries), targets };
 }

@@ -2,12 +2,13 @@ import {
   createSessionFields,
   findNextProgramDay,
   findOpenSession,
-  listSlotSessions,
+  listProgramSlots,
   planWorkout,
   shiftDate,
   sortSessionsNewestFirst,
 } from '@plateline/domain';
-import { difference, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
+import { createRotationHistory, createSlotHistory, readDecidingSetLogs } from '../journal/readDecidingSetLogs.js';
 import { readProgramSessions, readSessionSetLogs } from '../journal/readTraining.js';
 import { SERVER_WRITER_ID } from '../journal/serverJournal.js';
 
@@ -29,16 +30,16 @@ async function findDaySession({ date, exerciseId, isDateGiven }, { today, now },
 
 /** Resolves to the next workout of the active program if it has the exercise, else to null. */
 async function findNextWorkout({ date, exerciseId }, { profile, today, now }, reader) {
-  // Only the sets of unfinished sessions decide which day is next, and only those of that day's slots decide its loads.
-  const { program, sessions } = await readProgramSessions(reader, date);
-  const activeSessions = sessions.filter(({ state }) => state === 'active');
-  const activeSetLogs = await readSessionSetLogs(reader, activeSessions);
-  const day = findNextProgramDay({ program, sessions, setLogs: activeSetLogs, today, now });
-  if (!day?.exercises.some((slot) => slot.exerciseId === exerciseId)) return null;
+  const training = { ...(await readProgramSessions(reader, date)), units: profile.units, today, now };
+  const hasExercise = (slot) => slot.exerciseId === exerciseId;
+  if (!listProgramSlots(training.program).some(hasExercise)) return null;
 
-  const slotSessions = day.exercises.flatMap((slot) => listSlotSessions(slot, sessions));
-  const setLogs = [...activeSetLogs, ...(await readSessionSetLogs(reader, difference(slotSessions, activeSessions)))];
-  return planWorkout({ program, sessions, setLogs, units: profile.units, today, now }, day);
+  const rotationSetLogs = await readDecidingSetLogs(reader, [createRotationHistory(training)], training);
+  const day = findNextProgramDay({ ...training, setLogs: rotationSetLogs });
+  if (!day.exercises.some(hasExercise)) return null;
+
+  const slotHistories = day.exercises.map((slot) => createSlotHistory(slot, training.sessions));
+  return planWorkout({ ...training, setLogs: await readDecidingSetLogs(reader, slotHistories, training) }, day);
 }
 
 /**

@@ -1,6 +1,6 @@
 import { createAmountFields, LIMITS } from '@plateline/domain';
-import { compact } from 'es-toolkit';
 import { z } from 'zod';
+import { readCustomExercises } from '../journal/readTraining.js';
 import { createArgumentError, resolveMassKg } from './argumentSchemas.js';
 import { toEntryResult, toSetResult, toWeighInResult } from './resultSchemas.js';
 
@@ -41,8 +41,7 @@ const ENTRY_KINDS = [
     convertedNames: ['load', 'unit'],
     convertArguments: (input) => ('load' in input ? { loadKg: resolveMassKg(input, 'load', LIMITS.loadKg) } : {}),
     async toResult(setLog, { journal, profile }) {
-      const exercises = compact([await journal.getRecord('exercises', setLog.exerciseId)]);
-      return toSetResult(setLog, exercises, profile.units);
+      return toSetResult(setLog, await readCustomExercises(journal, [setLog]), profile.units);
     },
   },
 ];

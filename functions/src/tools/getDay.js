@@ -1,7 +1,7 @@
 import { formatCalendarDate } from '@plateline/domain';
 import { pick, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { readSessionSetLogs } from '../journal/readTraining.js';
+import { readCustomExercises, readSessionSetLogs } from '../journal/readTraining.js';
 import { READ_ANNOTATIONS } from './annotations.js';
 import { createArgumentsSchema, optionalDateArgument, resolveDate } from './argumentSchemas.js';
 import { calculateDayBalance, listRecordsOnDate, loadFoodDay } from './dayQueries.js';
@@ -16,8 +16,7 @@ import {
 
 async function listDaySets({ journal, profile }, date) {
   const setLogs = await readSessionSetLogs(journal, await listRecordsOnDate(journal, 'sessions', date));
-  const exerciseIds = setLogs.map(({ exerciseId }) => exerciseId);
-  const exercises = await journal.listRecordsById('exercises', exerciseIds);
+  const exercises = await readCustomExercises(journal, setLogs);
   return sortBy(setLogs, ['doneAt', 'createdAt']).map((setLog) => toSetResult(setLog, exercises, profile.units));
 }
 

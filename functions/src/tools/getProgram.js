@@ -8,7 +8,8 @@ import {
   planWorkout,
 } from '@plateline/domain';
 import { z } from 'zod';
-import { readTraining } from '../journal/readTraining.js';
+import { createRotationHistory, createSlotHistory, readDecidingSetLogs } from '../journal/readDecidingSetLogs.js';
+import { readCustomExercises, readProgramSessions } from '../journal/readTraining.js';
 import { READ_ANNOTATIONS } from './annotations.js';
 import { createArgumentsSchema } from './argumentSchemas.js';
 import { numberResult, setResult } from './resultSchemas.js';
@@ -49,12 +50,19 @@ function describeWorkout(workout, exercises, units) {
 }
 
 async function getProgram(input, { journal, profile: { units }, today, now }) {
-  const training = { ...(await readTraining(journal, today)), units, today, now };
-  const { program } = training;
+  const { program, sessions, latestSessions } = await readProgramSessions(journal, today);
   if (!program) return { program: null, nextSession: null };
 
-  const exerciseIds = listProgramSlots(program).map(({ exerciseId }) => exerciseId);
-  const exercises = await journal.listRecordsById('exercises', exerciseIds);
+  const slots = listProgramSlots(program);
+  const histories = [
+    createRotationHistory({ program, sessions }),
+    ...slots.map((slot) => createSlotHistory(slot, sessions)),
+  ];
+  const [setLogs, exercises] = await Promise.all([
+    readDecidingSetLogs(journal, histories, { latestSessions, today, now }),
+    readCustomExercises(journal, slots),
+  ]);
+  const training = { program, sessions, setLogs, units, today, now };
   const days = listProgramDays(program).map((day) => ({
     id: day.id,
     ...describeWorkout(planWorkout(training, day), exercises, units),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ensureDueReview } from '../review/ensureDueReview.js';
+import { readAfterDueReview } from '../review/readAfterDueReview.js';
 import { READ_ANNOTATIONS } from './annotations.js';
 import { createArgumentsSchema, MAX_ITEM_COUNT } from './argumentSchemas.js';
 import { numberResult, targetValuesResult } from './resultSchemas.js';
@@ -23,11 +23,8 @@ function describeReview({ figures, ...review }) {
 }
 
 async function getReviews({ limit = DEFAULT_REVIEW_COUNT }, context) {
-  await ensureDueReview(context, context.profile);
-  const reviews = await context.journal.listFirstRecords(
-    'reviews',
-    (query) => query.orderBy('weekStart', 'desc'),
-    limit,
+  const reviews = await readAfterDueReview(context, () =>
+    context.journal.listFirstRecords('reviews', (query) => query.orderBy('weekStart', 'desc'), limit),
   );
   return { reviews: reviews.map(describeReview) };
 }

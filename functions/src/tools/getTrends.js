@@ -11,9 +11,10 @@ import {
 } from '@plateline/domain';
 import { compact } from 'es-toolkit';
 import { z } from 'zod';
+import { readAfterDueReview } from '../review/readAfterDueReview.js';
 import { READ_ANNOTATIONS } from './annotations.js';
 import { createArgumentsSchema } from './argumentSchemas.js';
-import { loadTargets } from './dayQueries.js';
+import { readTargets } from './dayQueries.js';
 import { numberResult, targetsResult, toTrendResult, trendResult } from './resultSchemas.js';
 
 const nullableNumberResult = numberResult.nullable();
@@ -27,12 +28,11 @@ const dayResult = z.object({
   trendKg: nullableNumberResult,
 });
 
-async function loadTargetsHistory(context, fromDate) {
-  // In sequence, because `loadTargets` can run the review that adds the latest Targets.
-  const firstTargets = await loadTargets(context, fromDate);
-  const laterTargets = await context.journal.listRecords('targets', (query) =>
-    query.where('effectiveFrom', '>', fromDate),
-  );
+async function readTargetsHistory(reader, fromDate) {
+  const [firstTargets, laterTargets] = await Promise.all([
+    readTargets(reader, fromDate),
+    reader.listRecords('targets', (query) => query.where('effectiveFrom', '>', fromDate)),
+  ]);
   return compact([firstTargets, ...laterTargets]);
 }
 
@@ -57,7 +57,7 @@ async function getTrends(input, context) {
     journal.listRecordsBetween('foodEntries', fromDate, today),
     journal.listRecordsBetween('dayStatuses', fromDate, today),
     journal.listRecordsBetween('weighIns', shiftDate(today, -TREND_WINDOW_DAYS), today),
-    loadTargetsHistory(context, fromDate),
+    readAfterDueReview(context, () => readTargetsHistory(journal, fromDate)),
   ]);
   const dailyIntakes = summarizeDailyIntakes({ entries, dayStatuses, targetsHistory });
   const estimate = estimateExpenditure({ today, dailyIntakes, weighIns });

@@ -21,8 +21,8 @@ function filterByToken(query, token) {
   return query.where('searchTokens', 'array-contains', token).limit(MAX_TOKEN_MATCH_COUNT);
 }
 
-// Firestore allows one array-contains filter in a query, so it gets the token that the fewest foods have.
-async function listRarestTokenMatches(journal, tokens) {
+async function findRarestToken(journal, tokens) {
+  if (tokens.length === 1) return tokens[0];
   const tokenCounts = await Promise.all(
     tokens.slice(0, MAX_COUNTED_TOKEN_COUNT).map(async (token) => ({
       token,
@@ -33,7 +33,13 @@ async function listRarestTokenMatches(journal, tokens) {
     tokenCounts.filter(({ count }) => count > 0),
     ({ count }) => count,
   );
-  return rarest ? journal.listRecords('foods', (query) => filterByToken(query, rarest.token)) : [];
+  return rarest?.token ?? null;
+}
+
+// Firestore allows one array-contains filter in a query, so it gets the token that the fewest foods have.
+async function listRarestTokenMatches(journal, tokens) {
+  const token = await findRarestToken(journal, tokens);
+  return token ? journal.listRecords('foods', (query) => filterByToken(query, token)) : [];
 }
 
 // Firestore orders arrays element by element, so this range holds the names that begin with `tokens`. It finds a food
