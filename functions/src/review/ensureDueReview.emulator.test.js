@@ -5,6 +5,7 @@ import { createEmulatorAccount } from '../../../test/support/emulatorAccount.js'
 import { AFTER_REVIEW, buildReview, buildReviewJournal } from '../../../test/support/reviewBuilders.js';
 import { createReplyingModel } from '../../../test/support/reviewModel.js';
 import { buildExercise, buildProgram, buildTrainingHistory } from '../../../test/support/trainingBuilders.js';
+import { getStoreAccountReference } from '../billing/storeAccount.js';
 import { ensureDueReview } from './ensureDueReview.js';
 
 jest.mock('firebase-functions/logger');
@@ -139,6 +140,17 @@ describe('with an entitlement', () => {
     const languageModel = createReplyingModel(() => 'Aim for 2,050 kcal.');
 
     expect((await reviewAt(AFTER_REVIEW, { languageModel })).change).toBe(TEMPLATE);
+    expect(languageModel.doGenerateCalls).toHaveLength(0);
+  });
+
+  test('a refunded one does not call the model', async () => {
+    const { reviewAt, context } = await createAccount({ entitlements: [buildEntitlement()] });
+    const purchase = { store: 'appStore', purchaseId: '1001' };
+    await getStoreAccountReference(context).set({ purchase });
+    const purchaseVerifiers = { appStore: async () => ({ purchase, state: 'expired', expiresAt: null }) };
+    const languageModel = createReplyingModel(() => 'Aim for 2,050 kcal.');
+
+    expect((await reviewAt(AFTER_REVIEW, { languageModel, purchaseVerifiers })).change).toBe(TEMPLATE);
     expect(languageModel.doGenerateCalls).toHaveLength(0);
   });
 
