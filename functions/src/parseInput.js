@@ -10,12 +10,24 @@ function describeValue(value) {
   return json.length > MAX_QUOTED_LENGTH ? `${json.slice(0, MAX_QUOTED_LENGTH)}…` : json;
 }
 
+// Zod's own message also names the received type, which `parseInput` replaces with the value.
+function describeTypeIssue({ code, expected }) {
+  return code === 'invalid_type' ? `Expected ${expected}` : undefined;
+}
+
+/** A refinement of an object also fails when one of its keys is invalid or unknown, which is the issue to report. */
+function isConsequence(issue, issues) {
+  const isCause = ({ code, path }) => code !== 'custom' && issue.path.every((key, index) => key === path[index]);
+  return issue.code === 'custom' && issues.some(isCause);
+}
+
 /** Returns the parsed `input`, or throws invalid-argument naming each argument, what is allowed and what was received. */
 export function parseInput(schema, input) {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { error: describeTypeIssue });
   if (result.success) return result.data;
 
-  const descriptions = result.error.issues.slice(0, MAX_ISSUE_COUNT).map(({ code, path, message }) => {
+  const issues = result.error.issues.filter((issue) => !isConsequence(issue, result.error.issues));
+  const descriptions = issues.slice(0, MAX_ISSUE_COUNT).map(({ code, path, message }) => {
     const description = `${path.join('.') || 'arguments'}: ${message}`;
     if (code === 'unrecognized_keys') return description;
     // Read from `input`, because the issue holds the value after any transform.

@@ -19,9 +19,17 @@ test.each([
     'counts: At most 2 items (received an array of length 3)',
   ],
   ['the start of a long value', { name: 'a'.repeat(500) }, `(received "${'a'.repeat(79)}…)`],
-  ['a missing value', {}, '(received nothing)'],
+  ['a missing value', {}, /^name: Expected string \(received nothing\)$/],
   ['input that is not an object', null, /^arguments: .*\(received null\)$/],
   ['every invalid argument', { name: 'Porridge', counts: [0.5] }, /^name: .*; counts\.0: /],
 ])('an error names %s', (_, input, expectedMessage) => {
   expect(() => parseInput(schema, input)).toThrow(expectedMessage);
+});
+
+test('omits a refinement that fails only because a key is invalid', () => {
+  const amountSchema = z
+    .object({ grams: z.number().min(1, 'At least 1') })
+    .refine(({ grams }) => grams, 'Expected grams');
+
+  expect(() => parseInput(amountSchema, { grams: 0 })).toThrow(/^grams: At least 1 \(received 0\)$/);
 });

@@ -52,6 +52,21 @@ describe('update_entry', () => {
     expect((await agent.call('get_day', { date: '2026-10-12' })).totals.kcal).toBe(0);
   });
 
+  test('refuses an implausible weight until it is confirmed', async () => {
+    const weighIns = [buildWeighIn({ date: YESTERDAY }), buildWeighIn({ id: 'weigh-in' })];
+    const agent = await createLocalAgent({ profile: { units: 'lb' }, records: { weighIns } });
+    const input = { entryId: 'weigh-in', weight: 176, unit: 'kg' };
+
+    expect((await agent.getError('update_entry', input)).message).toContain('80 kg or 176.37 lb on 2027-01-11');
+    expect((await agent.call('update_entry', { ...input, confirmed: true })).entry.kg).toBe(176);
+  });
+
+  test('does not compare a corrected weight with its own old value', async () => {
+    const agent = await createLocalAgent({ records: { weighIns: [buildWeighIn({ id: 'typo', kg: 176 })] } });
+
+    expect((await agent.call('update_entry', { entryId: 'typo', weight: 80, unit: 'kg' })).entry.kg).toBe(80);
+  });
+
   test('writes once when it is repeated', async () => {
     const agent = await createLocalAgent({ records });
 
@@ -143,6 +158,17 @@ describe('log_weight', () => {
       message: expect.stringContaining(`the last weigh-in, 80 kg on ${date}`),
     });
     expect((await agent.call('log_weight', { ...input, confirmed: true })).weighIn.kg).toBe(176);
+  });
+
+  test.each([
+    [81, false],
+    [176, true],
+  ])('after 80 kg, a confirmed %d kg has isOutlier %s', async (weight, isOutlier) => {
+    const agent = await createLocalAgent({ records: { weighIns: [buildWeighIn({ date: YESTERDAY })] } });
+
+    const result = await agent.call('log_weight', { requestId: 'a', weight, unit: 'kg', confirmed: true });
+
+    expect(result.isOutlier).toBe(isOutlier);
   });
 });
 

@@ -60,6 +60,16 @@ describe('get_trends', () => {
     ]);
   });
 
+  test("gives each day's weight and trend in the user's unit", async () => {
+    const agent = await createLocalAgent({
+      now: BEFORE_REVIEW,
+      profile: { units: 'lb' },
+      records: buildReviewJournal(),
+    });
+
+    expect((await agent.call('get_trends')).days[0]).toMatchObject({ weightText: '176.37 lb', trendText: '176.4 lb' });
+  });
+
   test('says what is missing instead of estimating for a new journal', async () => {
     const agent = await createLocalAgent();
 

@@ -1,11 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { createFoodFields } from '@plateline/domain';
 import { range } from 'es-toolkit';
 import { createFdcClient } from '../../functions/src/foodDatabase/fdcClient';
 import { buildEntry, buildFood, YESTERDAY } from '../support/builders';
-import { buildOatsInput, createLocalAgent, OATS_ID } from './localAgent';
+import { buildFdcHit, buildSearchBody } from '../support/fdcRecords';
+import { buildOatsInput, createLocalAgent, EGG_ID, OATS_ID } from './localAgent';
+
+const createTimeoutSignal = AbortSignal.timeout;
 
 function buildSavedFood(fields) {
   return buildFood(createFoodFields(buildFood(fields)));
+}
+
+/** An agent with one saved food, whose FoodData Central requests go to `fetch`. A new `baseUrl` has an empty cache. */
+function createAgentWithFdc(fetch) {
+  const fdcClient = createFdcClient({ apiKey: 'test', baseUrl: `http://${randomUUID()}.invalid`, fetch });
+  return createLocalAgent({ dependencies: { fdcClient }, records: { foods: [buildSavedFood({ id: 'saved' })] } });
 }
 
 async function searchSavedNames(agent, query) {
@@ -21,6 +32,25 @@ test('lists a saved food before the database foods, and only once', async () => 
   expect(foods[0]).toMatchObject({ foodId: OATS_ID, name: 'My oats', per100g: { kcal: 379 }, isSaved: true });
   expect(foods.filter(({ foodId }) => foodId === OATS_ID)).toHaveLength(1);
   expect(databaseAvailable).toBe(true);
+});
+
+test.each(['2 eggs', '100g egg', 'egg 4 oz'])('ignores the amount in %j', async (query) => {
+  const agent = await createLocalAgent({ records: { foods: [buildSavedFood({ name: 'Duck egg' })] } });
+
+  const { foods } = await agent.call('search_food', { query });
+
+  expect(foods.slice(0, 2)).toMatchObject([{ name: 'Duck egg' }, { foodId: EGG_ID }]);
+});
+
+test('returns at most 10 database foods', async () => {
+  const hits = range(1, 21).map((fdcId) => buildFdcHit({ fdcId, description: `Oats, variety ${fdcId}` }));
+  const agent = await createAgentWithFdc(async ({ pathname }) =>
+    Response.json(pathname.endsWith('/search') ? buildSearchBody(hits) : []),
+  );
+
+  const { foods } = await agent.call('search_food', { query: 'oats' });
+
+  expect(foods.filter(({ isSaved }) => !isSaved)).toHaveLength(10);
 });
 
 test('finds a packaged food by barcode, with its serving as the default amount', async () => {
@@ -72,18 +102,20 @@ test('refuses a query together with a barcode', async () => {
   expect(message).toContain('Expected query or barcode, not both');
 });
 
-describe('while FoodData Central is down', () => {
-  const fdcClient = createFdcClient({
-    apiKey: 'test',
-    baseUrl: 'http://down.invalid',
-    fetch: async () => new Response('', { status: 503 }),
+describe.each([
+  ['is down', async () => new Response('', { status: 503 })],
+  ['refuses the key', async () => Response.json({ error: { code: 'OVER_RATE_LIMIT' } }, { status: 429 })],
+  ['sends HTML', async () => new Response('<html>Maintenance</html>')],
+  ['sends an unrelated record', async () => Response.json(buildFdcHit({ fdcId: 7 }))],
+  ['does not respond', (url, { signal }) => setTimeout(60_000, null, { signal })],
+])('while FoodData Central %s', (_, fetch) => {
+  beforeEach(() => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    jest.spyOn(AbortSignal, 'timeout').mockImplementation(() => createTimeoutSignal(50));
   });
-  const options = { dependencies: { fdcClient }, records: { foods: [buildSavedFood({ id: 'saved' })] } };
-
-  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
 
   test('search_food returns the saved foods and says so', async () => {
-    const agent = await createLocalAgent(options);
+    const agent = await createAgentWithFdc(fetch);
 
     const result = await agent.call('search_food', { query: 'oats' });
 
@@ -91,7 +123,7 @@ describe('while FoodData Central is down', () => {
   });
 
   test('log_food logs a saved food', async () => {
-    const agent = await createLocalAgent(options);
+    const agent = await createAgentWithFdc(fetch);
 
     const { totals } = await agent.call('log_food', buildOatsInput({ items: [{ foodId: 'saved', grams: 40 }] }));
 
@@ -99,7 +131,7 @@ describe('while FoodData Central is down', () => {
   });
 
   test('log_food responds 503 for a food that is not saved', async () => {
-    const agent = await createLocalAgent(options);
+    const agent = await createAgentWithFdc(fetch);
 
     expect(await agent.getError('log_food', buildOatsInput())).toMatchObject({ status: 503, code: 'unavailable' });
   });

@@ -94,6 +94,23 @@ describe('log_set', () => {
     await agent.call('log_set', buildSetInput({ exercise: 'sled  pushes' }));
 
     expect(await agent.journal.listRecords('exercises')).toMatchObject([{ name: 'Sled push' }]);
+    expect((await agent.call('get_day')).sets).toMatchObject(Array(2).fill({ exerciseName: 'Sled push' }));
+  });
+
+  test.each([
+    ['Squat', { isPrescribed: true, isNewExercise: false }],
+    ['Deadlift', { isPrescribed: false, isNewExercise: false }],
+    ['Sqaut', { isPrescribed: false, isNewExercise: true }],
+  ])('reports %j as %j', async (exercise, expectedFields) => {
+    const agent = await createLifter();
+
+    expect(await agent.call('log_set', buildSetInput({ exercise }))).toMatchObject(expectedFields);
+  });
+
+  test('refuses a guessed id instead of creating an exercise with that name', async () => {
+    const agent = await createLocalAgent();
+
+    expect((await agent.getError('log_set', buildSetInput({ exercise: 'common-benchpress' }))).status).toBe(404);
   });
 
   test('restores a common exercise that was deleted', async () => {
@@ -121,6 +138,12 @@ describe('get_program', () => {
     const agent = await createLocalAgent();
 
     expect(await agent.call('get_program')).toEqual({ program: null, nextSession: null });
+  });
+
+  test("gives loads and increments in the user's unit", async () => {
+    const agent = await createLifter({ profile: { units: 'lb' } });
+
+    expect(await getNextSquat(agent)).toMatchObject({ loadText: '220.46 lb', incrementText: '5.51 lb' });
   });
 
   test('keeps the loads of a workout in progress', async () => {

@@ -8,6 +8,11 @@ const ENERGY_NUTRIENT_NUMBER = 208;
 /** FoodData Central timed out, was unreachable, refused the request or sent a malformed body. */
 export class FdcError extends Error {}
 
+function parseRequestedFood(body, fdcId) {
+  if (body.fdcId !== Number(fdcId)) throw new Error(`the response has fdcId ${body.fdcId}`);
+  return parseFoodResponse(body);
+}
+
 /**
  * A FoodData Central client for the origin of `baseUrl`. Each method makes one request, which `signal` aborts, and
  * rejects with an FdcError.
@@ -36,7 +41,11 @@ export function createFdcClient({ apiKey, baseUrl = DEFAULT_BASE_URL, fetch = gl
       sendRequest('foods/search', { body: { query, dataType, pageSize }, signal, parseBody: parseSearchResponse }),
 
     getFood: (fdcId, signal) =>
-      sendRequest(`food/${fdcId}`, { signal, parseBody: parseFoodResponse, allowsNotFound: true }),
+      sendRequest(`food/${fdcId}`, {
+        signal,
+        parseBody: (body) => parseRequestedFood(body, fdcId),
+        allowsNotFound: true,
+      }),
 
     // Only the full format has portions; without the nutrient filter it is about 100 KB a food.
     getPortions: (fdcIds, signal) =>

@@ -11,7 +11,7 @@ import {
 } from './argumentSchemas.js';
 import { foodResult, toFoodResult } from './foodResults.js';
 
-const macroArgument = z.number().min(0).nullable();
+const macroArgument = z.number('Expected grams from 0, or null if the amount is not given').min(0).nullable();
 
 function createFood({ name, barcode, basisGrams, kcal, proteinG, carbG, fatG }, context, transaction) {
   const values = { basisGrams, kcal, proteinG, carbG, fatG };
@@ -30,7 +30,8 @@ export const createFoodTool = {
   title: 'Create a food',
   description:
     'Saves a food that search_food cannot find. Use only values read from a nutrition label or stated by the user, ' +
-    'never an estimate; send null for a macro that is not given. It logs nothing: pass the foodId to log_food.',
+    'never an estimate; send null for a macro that is not given, and ask for the weight if that is not. It logs ' +
+    'nothing: pass the foodId to log_food.',
   inputSchema: createArgumentsSchema({
     requestId: requestIdArgument,
     name: nameInputSchema,

@@ -12,6 +12,10 @@ import { createRotationHistory, createSlotHistory, readDecidingSetLogs } from '.
 import { readProgramSessions, readSessionSetLogs } from '../journal/readTraining.js';
 import { SERVER_WRITER_ID } from '../journal/serverJournal.js';
 
+export function isExercisePrescribed({ prescriptions }, exerciseId) {
+  return prescriptions.some((prescription) => prescription.exerciseId === exerciseId);
+}
+
 /** Resolves to `{ session, setLogs }`, where `session` is null if `date` has none. */
 async function findDaySession({ date, exerciseId, isDateGiven }, { today, now }, reader) {
   // A set without a date also belongs to a workout that began before midnight and is still in progress.
@@ -22,8 +26,7 @@ async function findDaySession({ date, exerciseId, isDateGiven }, { today, now },
   );
 
   const daySessions = sortSessionsNewestFirst(sessions.filter((session) => session.date === date));
-  const hasExercise = ({ prescriptions }) =>
-    prescriptions.some((prescription) => prescription.exerciseId === exerciseId);
+  const hasExercise = (daySession) => isExercisePrescribed(daySession, exerciseId);
   const session = findOpenSession({ sessions, setLogs, today, now }) ?? daySessions.find(hasExercise) ?? daySessions[0];
   return { session: session ?? null, setLogs };
 }

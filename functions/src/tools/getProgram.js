@@ -21,6 +21,7 @@ const prescriptionResult = z.object({
   sets: numberResult,
   ...performedSetResult.shape,
   incrementKg: numberResult,
+  incrementText: z.string(),
   restSec: numberResult,
 });
 const lastResultSchema = z.object({ date: z.string(), outcome: z.string(), sets: z.array(performedSetResult) });
@@ -43,6 +44,7 @@ function describeWorkout(workout, exercises, units) {
     name: workout.name,
     exercises: workout.exercises.map(({ prescription, lastResult }) => ({
       ...addLoadText(prescription),
+      incrementText: formatMass(prescription.incrementKg, units),
       exerciseName: getExerciseName(exercises, prescription.exerciseId),
       lastResult: lastResult && { ...lastResult, sets: lastResult.sets.map(addLoadText) },
     })),

@@ -3,6 +3,7 @@ import {
   ESTIMATE_WINDOW_DAYS,
   estimateExpenditure,
   findTargetsForDate,
+  formatMass,
   isFullyLogged,
   listDates,
   shiftDate,
@@ -25,7 +26,8 @@ const dayResult = z.object({
   targetKcal: nullableNumberResult,
   isFullyLogged: z.boolean(),
   kg: nullableNumberResult,
-  trendKg: nullableNumberResult,
+  weightText: z.string().nullable(),
+  ...trendResult.shape,
 });
 
 async function readTargetsHistory(reader, fromDate) {
@@ -36,7 +38,7 @@ async function readTargetsHistory(reader, fromDate) {
   return compact([firstTargets, ...laterTargets]);
 }
 
-function describeDay(date, { dailyIntakes, trendPoints, targetsHistory }) {
+function describeDay(date, { dailyIntakes, trendPoints, targetsHistory }, units) {
   const intake = dailyIntakes.find((candidate) => candidate.date === date);
   const trendPoint = trendPoints.find((candidate) => candidate.date === date);
   return {
@@ -46,7 +48,8 @@ function describeDay(date, { dailyIntakes, trendPoints, targetsHistory }) {
     targetKcal: findTargetsForDate(targetsHistory, date)?.kcal ?? null,
     isFullyLogged: intake ? isFullyLogged(intake) : false,
     kg: trendPoint?.kg ?? null,
-    trendKg: trendPoint?.trendKg ?? null,
+    weightText: trendPoint ? formatMass(trendPoint.kg, units) : null,
+    ...toTrendResult(trendPoint?.trendKg ?? null, units),
   };
 }
 
@@ -69,7 +72,7 @@ async function getTrends(input, context) {
     targets: findTargetsForDate(targetsHistory, today),
     dataStatus: describeDataStatus(estimate),
     days: listDates(shiftDate(fromDate, 1), today).map((date) =>
-      describeDay(date, { dailyIntakes, trendPoints, targetsHistory }),
+      describeDay(date, { dailyIntakes, trendPoints, targetsHistory }, profile.units),
     ),
   };
 }

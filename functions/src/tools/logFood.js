@@ -56,9 +56,9 @@ export const logFoodTool = {
   title: 'Log food',
   description:
     'Logs one meal: put all its foods in one call. Take every foodId from search_food or create_food; never guess one. ' +
-    "Give each item grams, or portionLabel with portionCount. If the user named no amount, use the food's " +
-    'defaultAmount. Plateline computes calories and macros: state only the numbers that it returns. Returns the new ' +
-    "entries, the day's totals and what remains of its targets. One invalid item logs nothing.",
+    "Give each item grams, or portionLabel with portionCount. If the user named no amount, send the food's " +
+    'defaultAmount.grams. Plateline computes calories and macros: state only the numbers that it returns. Returns the ' +
+    "new entries, the day's totals and what remains of its targets. One invalid item logs nothing.",
   inputSchema: createArgumentsSchema({
     requestId: requestIdArgument,
     items: z.array(itemArgument).min(1).max(MAX_ITEM_COUNT),

@@ -1,4 +1,11 @@
-import { createRangeSchema, createSetFields, LIMITS, matchExercise, nameInputSchema } from '@plateline/domain';
+import {
+  createRangeSchema,
+  createSetFields,
+  getCommonExerciseId,
+  LIMITS,
+  matchExercise,
+  nameInputSchema,
+} from '@plateline/domain';
 import { pick } from 'es-toolkit';
 import { z } from 'zod';
 import { CREATE_ANNOTATIONS } from './annotations.js';
@@ -12,12 +19,16 @@ import {
   resolveMassKg,
   unitArgument,
 } from './argumentSchemas.js';
-import { ensureDaySession } from './daySession.js';
+import { ensureDaySession, isExercisePrescribed } from './daySession.js';
 import { setResult, toSetResult } from './resultSchemas.js';
 
 const generatedIdSchema = z.guid();
 
-/** Resolves to the `{ id, name }` that `text` means, and saves the exercise if the user has no record of it. */
+function isExerciseId(text) {
+  return generatedIdSchema.safeParse(text).success || text.startsWith(getCommonExerciseId(''));
+}
+
+/** Resolves to the `{ id, name, isNew? }` that `text` means, and saves the exercise if the user has no record of it. */
 async function ensureExercise(text, transaction) {
   const { status, exercise, candidates } = matchExercise(text, await transaction.listRecords('exercises'));
   if (status === 'exact') {
@@ -31,11 +42,11 @@ async function ensureExercise(text, transaction) {
     const requirement = `Matches several exercises. Ask the user if unsure, then send the id of one of ${candidatesJson}`;
     throw createArgumentError({ name: 'exercise', value: text, requirement });
   }
-  if (generatedIdSchema.safeParse(text).success) {
+  if (isExerciseId(text)) {
     const requirement = "Expected a name, or the id of one of the user's exercises";
     throw createArgumentError({ code: 'not-found', name: 'exercise', value: text, requirement });
   }
-  return transaction.writeRecord('exercises', { name: text });
+  return { ...transaction.writeRecord('exercises', { name: text }), isNew: true };
 }
 
 async function logSet(input, context, transaction) {
@@ -53,7 +64,11 @@ async function logSet(input, context, transaction) {
     const fields = createSetFields({ session, setLogs: [...setLogs, ...newSets], exerciseId, reps, loadKg, now });
     newSets.push(transaction.writeRecord('setLogs', fields));
   }
-  return { sets: newSets.map((setLog) => toSetResult(setLog, [exercise], profile.units)) };
+  return {
+    sets: newSets.map((setLog) => toSetResult(setLog, [exercise], profile.units)),
+    isNewExercise: exercise.isNew ?? false,
+    isPrescribed: isExercisePrescribed(session, exerciseId),
+  };
 }
 
 export const logSetTool = {
@@ -61,9 +76,10 @@ export const logSetTool = {
   title: 'Log sets',
   description:
     'Logs identical sets of one exercise: "3×5 at 185 lb" is setCount 3, reps 5, load 185, unit "lb". Call it again ' +
-    "for sets that differ. They join the day's workout, which is opened if needed, and decide the program's next " +
-    'loads. An ambiguous name is refused with the candidates; an unknown name creates the exercise. If the user named ' +
-    'no unit, use context.units from get_day.',
+    "for sets that differ. They join the day's workout, which is opened if needed. They decide the program's next " +
+    'load only if that workout has the exercise (isPrescribed). An ambiguous name is refused with the candidates. An ' +
+    'unknown name creates the exercise (isNewExercise), so correct typos first. If the user named no unit, use ' +
+    'context.units from get_day.',
   inputSchema: createArgumentsSchema({
     requestId: requestIdArgument,
     exercise: nameInputSchema.describe('A name, or an exerciseId.'),
@@ -73,7 +89,7 @@ export const logSetTool = {
     setCount: createRangeSchema(LIMITS.setCount).int().optional().describe('Default 1.'),
     date: optionalDateArgument,
   }),
-  outputSchema: z.object({ sets: z.array(setResult) }),
+  outputSchema: z.object({ sets: z.array(setResult), isNewExercise: z.boolean(), isPrescribed: z.boolean() }),
   annotations: CREATE_ANNOTATIONS,
   handler: logSet,
 };

@@ -1,4 +1,4 @@
-import { MAX_QUERY_LENGTH } from '@plateline/domain';
+import { MAX_QUERY_LENGTH, parseFoodQuery } from '@plateline/domain';
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { searchFoodDatabase } from '../foodDatabase/foodDatabase.js';
@@ -8,24 +8,33 @@ import { foodResult, toFoodResult } from './foodResults.js';
 import { listUsualFoods, searchSavedFoodsByBarcode, searchSavedFoodsByName } from './savedFoods.js';
 
 const DATABASE_FAILURE_CODES = ['unavailable', 'resource-exhausted'];
+// A food with its portions takes about 300 bytes of the model's context.
+const MAX_DATABASE_FOOD_COUNT = 10;
+
+/** Models pass on the user's "2 eggs", whose number would match foods that are made with 2% milk. */
+function removeAmount(query) {
+  const { items } = parseFoodQuery(query);
+  return (items.length === 1 && items[0].name) || query;
+}
 
 /** Resolves to null when the database is down or the user's lookup limit is reached. */
 async function listDatabaseFoods(context, input) {
   try {
-    return (await searchFoodDatabase(context, input)).map((food) => ({ food, isSaved: false }));
+    const foods = await searchFoodDatabase(context, input);
+    return foods.slice(0, MAX_DATABASE_FOOD_COUNT).map((food) => ({ food, isSaved: false }));
   } catch (error) {
     if (DATABASE_FAILURE_CODES.includes(error.code)) return null;
     throw error;
   }
 }
 
-async function searchFood(input, context) {
-  const { query, barcode } = input;
+async function searchFood({ query: queryText = '', barcode }, context) {
+  const query = removeAmount(queryText);
   if (!query && !barcode) return { foods: (await listUsualFoods(context)).map(toFoodResult), databaseAvailable: true };
 
   const [savedFoods, databaseFoods] = await Promise.all([
     barcode ? searchSavedFoodsByBarcode(context, barcode) : searchSavedFoodsByName(context, query),
-    listDatabaseFoods(context, input),
+    listDatabaseFoods(context, { query, barcode }),
   ]);
   return {
     foods: uniqBy([...savedFoods, ...(databaseFoods ?? [])], ({ food }) => food.id).map(toFoodResult),
@@ -38,9 +47,10 @@ export const searchFoodTool = {
   title: 'Search foods',
   description:
     "Finds the foodId that log_food needs: the user's saved foods first, then the USDA database. Search for each food " +
-    'separately, by a plain name without an amount ("egg", "greek yogurt"). With no arguments it lists the usual foods. ' +
-    'If no result clearly matches what the user ate, ask one question instead of logging. If databaseAvailable is ' +
-    'false, only saved foods were searched. Never state calories or macros of your own.',
+    'separately, by a plain name without an amount ("egg", "greek yogurt"), with the brand if the user named one. ' +
+    'With no arguments it lists the usual foods. If no result clearly matches what the user ate, ask one question ' +
+    'instead of logging. If databaseAvailable is false, only saved foods were searched. Never state calories or macros ' +
+    'of your own.',
   inputSchema: createArgumentsSchema({
     query: z.string().trim().max(MAX_QUERY_LENGTH).optional(),
     barcode: barcodeArgument.optional(),

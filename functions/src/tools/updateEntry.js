@@ -13,6 +13,7 @@ import {
   unitArgument,
 } from './argumentSchemas.js';
 import { anyEntryResult, findEntry } from './entryKinds.js';
+import { assertPlausibleWeight, getPlausibilityRange } from './weightPlausibility.js';
 
 const inputSchema = createArgumentsSchema({
   entryId: idArgument,
@@ -23,6 +24,7 @@ const inputSchema = createArgumentsSchema({
   reps: repsArgument.optional(),
   load: z.number().optional(),
   unit: unitArgument.optional(),
+  confirmed: z.boolean().optional().describe('For a weight, as in log_weight.'),
 })
   .refine((input) => Object.keys(input).length > 1, 'Expected at least one of grams, date, time, weight, reps and load')
   .refine((input) => 'unit' in input === ('weight' in input || 'load' in input), {
@@ -38,7 +40,13 @@ function assertApplicable(changes, { label, fieldNames, convertedNames }) {
   throw createArgumentError({ name, value: changes[name], requirement });
 }
 
-async function updateEntry({ entryId, ...changes }, context, transaction) {
+async function assertPlausibleCorrection(input, { id, kg, date }, { journal, profile }) {
+  const { from, to } = getPlausibilityRange(date);
+  const weighIns = (await journal.listRecordsBetween('weighIns', from, to)).filter((weighIn) => weighIn.id !== id);
+  assertPlausibleWeight(input, { kg, date, weighIns }, profile);
+}
+
+async function updateEntry({ entryId, confirmed, ...changes }, context, transaction) {
   resolveDate(changes, 'date', context.today);
   const { kind, record } = await findEntry(transaction, entryId);
   assertApplicable(changes, kind);
@@ -46,6 +54,9 @@ async function updateEntry({ entryId, ...changes }, context, transaction) {
   const fields = { ...pick(changes, kind.fieldNames), ...kind.convertArguments(changes, record) };
   // A retried call must not add a second AgentChange.
   const isUnchanged = isEqual(record, { ...record, ...fields });
+  if ('kg' in fields && !isUnchanged) {
+    await assertPlausibleCorrection({ ...changes, confirmed }, { ...record, ...fields }, context);
+  }
   const updatedRecord = isUnchanged ? record : transaction.writeRecord(kind.collection, fields, record);
   return { entry: await kind.toResult(updatedRecord, context) };
 }
