@@ -189,3 +189,30 @@ describe('the history', () => {
     await waitFor(() => expect(hasReadFebruary()).toBe(true));
   });
 });
+
+describe('another person’s weight from a shared scale', () => {
+  const weighIns = [
+    ...listDates('2027-01-08', YESTERDAY).map((date) => ({ date, kg: 80 })),
+    ...['2027-01-07', TODAY].map((date) => ({ date, kg: 62, source: 'health' })),
+  ];
+
+  test('is marked in the history', async () => {
+    await openHistory(...weighIns);
+
+    expect(await findButton(/^62 kg, Today/)).toHaveTextContent(/Someone else’s\? Not in the trend/);
+  });
+
+  test('is not the day’s weight on Today', async () => {
+    await renderWithWeighIns(...weighIns, { kg: 79.5, time: '06:00' });
+
+    expect(await findButton(/^Weight, /)).toHaveAccessibleName('Weight, 79.5 kg');
+  });
+
+  test('is not the latest weight on Trends', async () => {
+    await renderWithWeighIns(...weighIns);
+
+    await openTab('Trends');
+
+    expect(await screen.findByLabelText('Latest: 80 kg, Yesterday')).toBeOnTheScreen();
+  });
+});

@@ -1,18 +1,19 @@
-import { formatMass, sortWeighIns } from '@plateline/domain';
+import { formatMass } from '@plateline/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Weight from 'lucide-react-native/icons/weight';
 import { useState } from 'react';
 import { IconButton, ListRow } from '@/shared/components';
-import { useProfile, useRecords } from '@/shared/hooks';
+import { useProfile } from '@/shared/hooks';
 import { colors } from '@/shared/theme';
+import { useDayWeighIns } from '../hooks/useDayWeighIns';
 import { WeighInSheet } from './WeighInSheet';
 
 /** Logs the first weigh-in of `date`. After that it shows and edits the latest one, and offers to add another. */
 export function DayWeightRow({ date }) {
   const { units } = useProfile();
-  const { records } = useRecords('weighIns', { from: date, to: date });
+  const weighIns = useDayWeighIns(date);
   const [sheetProps, setSheetProps] = useState(null);
-  const weighIn = sortWeighIns(records).at(-1);
+  const weighIn = weighIns.at(-1);
   const handleAdd = () => setSheetProps({ date });
 
   return (
@@ -21,7 +22,7 @@ export function DayWeightRow({ date }) {
         <ListRow
           icon={Weight}
           title={formatMass(weighIn.kg, units)}
-          subtitle={records.length > 1 ? `Last of ${records.length} weigh-ins` : `Weighed at ${weighIn.time}`}
+          subtitle={weighIns.length > 1 ? `Last of ${weighIns.length} weigh-ins` : `Weighed at ${weighIn.time}`}
           label={`Weight, ${formatMass(weighIn.kg, units)}`}
           accessory={
             <IconButton

@@ -1,6 +1,7 @@
 import { formatMass } from '@plateline/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Users from 'lucide-react-native/icons/users';
 import { StyleSheet, Text, View } from 'react-native';
 import { Pill, Touchable } from '@/shared/components';
 import { useHasSyncFailed, useProfile } from '@/shared/hooks';
@@ -8,13 +9,15 @@ import { colors, layoutStyles, spacing, surfaceStyles, textStyles } from '@/shar
 
 const SOURCE_LABELS = { health: 'From Health', coach: 'From the coach', agent: 'From an agent' };
 const OUTLIER_MARK = { text: 'Outlier: not in the trend', icon: TriangleAlert, color: colors.warning };
+const FOREIGN_MARK = { text: 'Someone else’s? Not in the trend', icon: Users };
 const REFUSED_MARK = { text: 'Not synced', icon: CircleAlert, color: colors.danger };
 
 export function WeighInRow({ weighIn, dayLabel, onPress }) {
   const weight = formatMass(weighIn.kg, useProfile().units);
   const hasSyncFailed = useHasSyncFailed('weighIns', weighIn.id);
   const details = [weighIn.time, SOURCE_LABELS[weighIn.source]].filter(Boolean);
-  const marks = [weighIn.isOutlier && OUTLIER_MARK, hasSyncFailed && REFUSED_MARK].filter(Boolean);
+  const outlierMark = weighIn.isForeign ? FOREIGN_MARK : OUTLIER_MARK;
+  const marks = [weighIn.isOutlier && outlierMark, hasSyncFailed && REFUSED_MARK].filter(Boolean);
   const label = [weight, dayLabel, ...details, ...marks.map(({ text }) => text)].join(', ');
 
   return (

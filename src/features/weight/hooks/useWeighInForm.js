@@ -1,13 +1,11 @@
 import {
-  CONFIRMATION_WINDOW_DAYS,
   convertFromKg,
   createMassInputSchema,
   findConflictingWeighIn,
   formatInputNumber,
   formatMass,
+  getOutlierContextRange,
   LIMITS,
-  MEDIAN_RADIUS_DAYS,
-  shiftDate,
   timeInputSchema,
   toLocalTime,
 } from '@plateline/domain';
@@ -25,11 +23,7 @@ function createFormSchema(units) {
 }
 
 async function findConflict(journal, { id, kg, date }) {
-  // Whether a weigh-in is accepted depends on those within MEDIAN_RADIUS_DAYS of it.
-  const weighIns = await journal.listRecords('weighIns', {
-    from: shiftDate(date, -CONFIRMATION_WINDOW_DAYS - MEDIAN_RADIUS_DAYS),
-    to: shiftDate(date, MEDIAN_RADIUS_DAYS),
-  });
+  const weighIns = await journal.listRecords('weighIns', getOutlierContextRange(date));
   return findConflictingWeighIn({ kg, date, weighIns: weighIns.filter((other) => other.id !== id) });
 }
 

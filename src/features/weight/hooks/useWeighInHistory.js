@@ -1,4 +1,4 @@
-import { markOutliers, MEDIAN_RADIUS_DAYS, shiftDate } from '@plateline/domain';
+import { getOutlierContextRange, markOutliers } from '@plateline/domain';
 import { useMemo, useState } from 'react';
 import { useRecords, useToday } from '@/shared/hooks';
 
@@ -10,8 +10,8 @@ export function useWeighInHistory() {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const latest = useRecords('weighIns', { latest: visibleCount + 1 }, { keepsPrevious: true });
   const fromDate = latest.records.slice(0, visibleCount).at(-1)?.date ?? today;
-  // The medians of the oldest visible rows include weigh-ins from before `fromDate`.
-  const nearby = useRecords('weighIns', { from: shiftDate(fromDate, -MEDIAN_RADIUS_DAYS) }, { keepsPrevious: true });
+  // The marks of the oldest visible rows depend on weigh-ins from before `fromDate`.
+  const nearby = useRecords('weighIns', { from: getOutlierContextRange(fromDate).from }, { keepsPrevious: true });
 
   const weighIns = useMemo(
     () =>
