@@ -4,6 +4,7 @@ import { EVENING_START_TIME } from '../targets/dailyIntakes.js';
 import { formatNumber } from '../units/formatting.js';
 import { calculateShortfallKcal, calculateSurplusKcal, roundToStep } from './kcalGaps.js';
 import { shortenFoodName } from './names.js';
+import { describeFollowTarget } from './sentences.js';
 
 const DAY_PARTS = [
   { name: 'late nights', fromTime: '00:00' },
@@ -70,9 +71,12 @@ function formatWithArticle(value) {
   return `${/^(8|1[18](,|$))/.test(text) ? 'an' : 'a'} ${text}`;
 }
 
-export function describeOverTarget({ week }) {
+// The next two sentences measure the gap to the new target, which can itself have closed it.
+export function describeOverTarget({ week, targets }) {
   const { countedDays } = week;
-  const surplusKcal = calculateSurplusKcal(week);
+  const surplusKcal = calculateSurplusKcal({ ...week, meanTargetKcal: targets.newTargets.kcal });
+  if (surplusKcal <= 0) return describeFollowTarget({ targets });
+
   const getDailyKcal = ({ totalKcal }) => totalKcal / countedDays.length;
   const topFood = maxBy(summarizeFoods(countedDays), getDailyKcal);
   // A food is named only when it alone could supply the cut.
@@ -82,8 +86,10 @@ export function describeOverTarget({ week }) {
   return `Trim about ${formatNumber(surplusKcal)} kcal a day, starting with your ${source.name}, ${contribution}.`;
 }
 
-export function describeUnderTarget({ week, month }) {
-  const gap = calculateShortfallKcal(week);
+export function describeUnderTarget({ week, month, targets }) {
+  const gap = calculateShortfallKcal({ ...week, meanTargetKcal: targets.newTargets.kcal });
+  if (gap <= 0) return describeFollowTarget({ targets });
+
   const candidates = listUsualFoods(month.days).filter(({ portion }) => portion.kcal >= MIN_PORTION_KCAL);
   const food = minBy(candidates, ({ portion }) => Math.abs(portion.kcal - gap));
   if (!food) return `Add a snack of about ${formatNumber(gap)} kcal each day to reach your target.`;
