@@ -86,6 +86,7 @@ export async function undoAgentChange(change, { listRecords, writeRecords }) {
   const changedCount = writes.length - listRevertedIds(change, records).length;
 
   if (changedCount === 0) await revertSupportingWrites(change, { listRecords, writeRecords });
+  if (collection === 'setLogs') await deleteEmptiedSession(writes[0].after.sessionId, { listRecords, writeRecords });
   return { revertedCount: writtenRecords.filter(Boolean).length, changedCount, isInUse: false };
 }
 
@@ -94,4 +95,12 @@ async function revertSupportingWrites(change, { listRecords, writeRecords }) {
   for (const write of writes) {
     if (!(await isWriteInUse(write, listRecords))) await writeRecords([createInverseChange(write)]);
   }
+}
+
+/** An earlier change can have created the session. An open program workout stays, because it still has sets to tick. */
+async function deleteEmptiedSession(id, { listRecords, writeRecords }) {
+  const [session] = await listRecords('sessions', { ids: [id] });
+  if (!session || (session.state === 'active' && session.programDayId !== null)) return;
+  if (await REFERENCE_CHECKS.sessions({ before: null, after: session }, listRecords)) return;
+  await writeRecords([{ collection: 'sessions', fields: { id, deleted: true } }]);
 }

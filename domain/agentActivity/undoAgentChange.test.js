@@ -168,6 +168,15 @@ describe('the session and exercise created for a set', () => {
     expect(await listIds('setLogs')).toEqual([]);
   });
 
+  test('lose the session with its last set when the sets are undone oldest first', async () => {
+    const laterChange = await applyChange(buildCreation('setLogs', buildSet({ id: 'later-set' })));
+
+    await undoAgentChange(change, journal);
+    await undoAgentChange(laterChange, journal);
+
+    expect(await listIds('sessions')).toEqual([]);
+  });
+
   test('are kept when the set was edited since', async () => {
     await writeRecord('setLogs', { id: 'set', reps: 6 });
 

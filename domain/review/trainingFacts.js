@@ -21,7 +21,7 @@ export function collectTrainingFacts({ sunday, training, exercises }) {
   const countSets = (session) => listSessionSets(session, training.setLogs).length;
   const sessions = training.sessions
     .filter(({ date }) => date >= range.from && date <= range.to)
-    .filter((session) => session.state === 'done' || countSets(session) > 0);
+    .filter((session) => countSets(session) > 0);
 
   const lifts = Object.values(groupBy(listLoadChanges(training, range), ({ exerciseId }) => exerciseId))
     .map(mergeLoadChanges)

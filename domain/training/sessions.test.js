@@ -35,6 +35,7 @@ describe('the next workout', () => {
     ['wraps around after the last day', [{ programDayId: 'day-b', sets }], 'Workout A'],
     ['follows a session left open yesterday', [{ state: 'active', sets }], 'Workout B'],
     ['ignores an abandoned session without a set', [{ state: 'active', sets: [] }], 'Workout A'],
+    ['ignores a finished session whose sets were all removed', [{ sets: [] }], 'Workout A'],
     [
       'ignores a session without a program',
       [

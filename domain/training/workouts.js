@@ -4,15 +4,13 @@ import { getProgramDayName, listProgramDays } from './programs.js';
 import { computeProgression } from './progression.js';
 import { findLastSet, isSessionFinished } from './sessions.js';
 
-/** The day after the last finished one, or null without a program day. An abandoned empty session does not count. */
+/** The day after the last finished one, or null without a program day. A session without a set does not count. */
 export function findNextProgramDay({ program, sessions, setLogs, today, now }) {
   const days = listProgramDays(program);
   if (days.length === 0) return null;
 
   const lastSession = listProgramSessions(program, sessions).find(
-    (session) =>
-      isSessionFinished({ session, setLogs, today, now }) &&
-      (session.state === 'done' || findLastSet(session, setLogs)),
+    (session) => isSessionFinished({ session, setLogs, today, now }) && findLastSet(session, setLogs),
   );
   const lastIndex = days.findIndex(({ id }) => id === lastSession?.programDayId);
   return days[(lastIndex + 1) % days.length];

@@ -8,12 +8,16 @@ import { colors } from '@/shared/theme';
 import { ExercisePicker } from './ExercisePicker';
 import { SlotSheet } from './SlotSheet';
 
-function ExercisePickerSheet({ onClose, ...pickerProps }) {
+// A sheet's content renders one effect after its parent, which is too late for the value of a native text field.
+function ExerciseSearch(pickerProps) {
   const [text, setText] = useState('');
+  return <ExercisePicker text={text} onChangeText={setText} {...pickerProps} />;
+}
 
+function ExercisePickerSheet({ onClose, ...pickerProps }) {
   return (
     <Sheet title="Add exercise" onClose={onClose}>
-      <ExercisePicker text={text} onChangeText={setText} {...pickerProps} />
+      <ExerciseSearch {...pickerProps} />
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  findLastSet,
   formatCalendarDate,
   formatNounCount,
   listDates,
@@ -12,11 +13,14 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Card, Section } from '@/shared/components';
 import { useRecords } from '@/shared/hooks';
 import { colors, radius, sizes, spacing, surfaceStyles, textStyles } from '@/shared/theme';
+import { useSessionSetLogs } from '../hooks/useSessionSetLogs';
 
 export function TrainingWeekCard({ today }) {
   const from = toLocalDate(startOfISOWeek(toLocalInstant(today)));
   const to = shiftDate(from, 6);
-  const { records: sessions } = useRecords('sessions', { from, to });
+  const { records: weekSessions } = useRecords('sessions', { from, to });
+  const { records: setLogs } = useSessionSetLogs(weekSessions, { keepsPrevious: true });
+  const sessions = weekSessions.filter((session) => findLastSet(session, setLogs));
 
   return (
     <Card>

@@ -36,6 +36,17 @@ test('loads survive a six-month break', async () => {
   expect(await screen.findByLabelText('Squat, 3 × 5, 122.5 kg')).toBeOnTheScreen();
 });
 
+test('the week counts only sessions that have a set', async () => {
+  await openTraining({
+    workouts: [
+      { date: YESTERDAY, sets: buildSets(100) },
+      { date: YESTERDAY, sets: [] },
+    ],
+  });
+
+  expect(await screen.findByText('1 workout')).toBeOnTheScreen();
+});
+
 test('a day last trained 30 sessions ago keeps its load', async () => {
   const squatWorkouts = range(30).map((index) => ({ date: shiftDate(YESTERDAY, -index), sets: buildSets(100) }));
   const prescriptions = [buildPrescription({ exerciseId: BENCH_PRESS_ID })];
