@@ -1,6 +1,7 @@
 import { ReviewListScreen } from './screens/ReviewListScreen';
 import { ReviewScreen } from './screens/ReviewScreen';
 
+export { FigureCard } from './components/FigureCard';
 export { TodayReviewCard } from './components/TodayReviewCard';
 export { useReviewSchedule } from './hooks/useReviewSchedule';
 

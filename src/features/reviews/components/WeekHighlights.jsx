@@ -14,8 +14,9 @@ function Highlight({ name, value, unit = '', color }) {
   );
 }
 
-export function WeekHighlights({ figures: { weight, protein, training } }) {
+export function WeekHighlights({ figures: { intake, weight, protein, training } }) {
   const { units } = useProfile();
+  const countedDayCount = intake.days.filter(({ isCounted }) => isCounted).length;
 
   return (
     <View style={styles.row}>
@@ -30,7 +31,11 @@ export function WeekHighlights({ figures: { weight, protein, training } }) {
       {protein.percent !== null && (
         <Highlight name="Protein" value={formatNumber(protein.percent)} unit="%" color={colors.protein} />
       )}
-      <Highlight name="Workouts" value={training.sessionCount} />
+      {training.sessionCount > 0 ? (
+        <Highlight name={training.sessionCount === 1 ? 'Workout' : 'Workouts'} value={training.sessionCount} />
+      ) : (
+        <Highlight name="Days logged" value={`${countedDayCount}/${intake.days.length}`} />
+      )}
     </View>
   );
 }

@@ -54,6 +54,12 @@ describe('a review', () => {
     expect(screen.getByLabelText('This week: −0.4 kg')).toBeVisible();
   });
 
+  test('highlights the logged days in a week without a workout', async () => {
+    await openReview({ getKcal: ({ daysAgo }) => (daysAgo === 1 ? null : 2200) });
+
+    expect(screen.getByLabelText('Days logged: 6/7')).toBeVisible();
+  });
+
   test('says what is missing when the targets hold', async () => {
     await openReview({ dayCount: 9 });
 

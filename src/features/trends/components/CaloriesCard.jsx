@@ -1,26 +1,27 @@
-import { formatNumber } from '@plateline/domain';
+import { formatNounCount, formatNumber } from '@plateline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { meanBy } from 'es-toolkit';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { FigureCard } from '@/features/reviews';
 import { Button, MessageCard } from '@/shared/components';
 import { colors } from '@/shared/theme';
+import { createChangePill } from '../changePill';
 import { CaloriesChart } from '../charts/CaloriesChart';
-import { ChartCard } from './ChartCard';
 
 function summarizeCalories(days) {
   const fullDays = days.filter(({ loggingState }) => loggingState === 'full');
   if (fullDays.length === 0) return { summary: 'The average starts after one fully logged day' };
 
   const meanKcal = meanBy(fullDays, ({ kcal }) => kcal);
-  const gapKcal = meanKcal - meanBy(fullDays, ({ targetKcal }) => targetKcal);
+  const gapKcal = Math.round(meanKcal) - Math.round(meanBy(fullDays, ({ targetKcal }) => targetKcal));
   return {
-    summary: `Average ${formatNumber(meanKcal)} kcal, counting ${fullDays.length} of ${days.length} days`,
-    change: { value: gapKcal, unit: 'kcal vs target', color: colors.accent },
+    summary: `Average ${formatNumber(meanKcal)} kcal over ${formatNounCount(fullDays.length, 'fully logged day')}`,
+    pill: createChangePill({ value: gapKcal, unit: 'kcal vs target', color: colors.accent }),
   };
 }
 
-/** `days` ends with today. */
-export function CaloriesCard({ days }) {
+/** `days` ends with today. The average is over `estimateDays`, so that it agrees with the energy balance. */
+export function CaloriesCard({ days, estimateDays }) {
   const navigation = useNavigation();
 
   if (days.every(({ loggingState }) => loggingState === 'empty')) {
@@ -41,8 +42,8 @@ export function CaloriesCard({ days }) {
   }
 
   return (
-    <ChartCard title="Calories" {...summarizeCalories(days)}>
+    <FigureCard title="Calories" {...summarizeCalories(estimateDays)}>
       <CaloriesChart days={days} />
-    </ChartCard>
+    </FigureCard>
   );
 }

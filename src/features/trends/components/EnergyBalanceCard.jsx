@@ -1,10 +1,11 @@
 import { formatNumber } from '@plateline/domain';
 import Scale from 'lucide-react-native/icons/scale';
+import { FigureCard } from '@/features/reviews';
 import { MessageCard } from '@/shared/components';
 import { colors } from '@/shared/theme';
+import { createChangePill } from '../changePill';
 import { LineChartFrame } from '../charts/ChartFrame';
 import { describeIntakeDay } from '../charts/describeIntakeDay';
-import { ChartCard } from './ChartCard';
 
 const AXIS_MARGIN_KCAL = 150;
 const SERIES = [
@@ -34,10 +35,10 @@ export function EnergyBalanceCard({ estimate: { tdeeKcal, meanIntakeKcal }, days
   const balanceKcal = Math.round(meanIntakeKcal) - Math.round(tdeeKcal);
 
   return (
-    <ChartCard
+    <FigureCard
       title="Energy balance"
       summary={summary}
-      change={{ value: balanceKcal, unit: 'kcal a day', color: colors.accent }}
+      pill={createChangePill({ value: balanceKcal, unit: 'kcal a day', color: colors.accent })}
     >
       <LineChartFrame
         rows={rows}
@@ -47,6 +48,6 @@ export function EnergyBalanceCard({ estimate: { tdeeKcal, meanIntakeKcal }, days
         describeRow={describeIntakeDay}
         legendItems={LEGEND_ITEMS}
       />
-    </ChartCard>
+    </FigureCard>
   );
 }

@@ -19,6 +19,9 @@ function listTerms(estimate, profile) {
   const { units, goal, rateKgPerWeek } = profile;
   const trendChange = `${formatSignedNumber(convertFromKg(estimate.trendChangeKg, units), 2)} ${units}`;
   const energyDensity = `${formatNumber(convertToKg(1, units) * KCAL_PER_KG)} kcal per ${units}`;
+  // Each term is a difference of rounded totals, so that the rows add up as shown.
+  const tdeeKcal = Math.round(estimate.tdeeKcal);
+  const goalKcal = Math.round(estimate.tdeeKcal + calculateGoalOffsetKcal(profile));
 
   return [
     {
@@ -29,15 +32,14 @@ function listTerms(estimate, profile) {
     {
       title: 'Weight change',
       subtitle: `${trendChange} since ${formatCalendarDate(estimate.startPoint.date)}, at ${energyDensity}`,
-      // The difference of the rounded terms, so that the rows add up as shown.
-      value: formatSignedNumber(Math.round(estimate.tdeeKcal) - Math.round(estimate.meanIntakeKcal)),
+      value: formatSignedNumber(tdeeKcal - Math.round(estimate.meanIntakeKcal)),
     },
-    { title: 'Estimated expenditure', value: formatNumber(estimate.tdeeKcal), color: colors.weight },
+    { title: 'Estimated expenditure', value: formatNumber(tdeeKcal), color: colors.weight },
     {
       title: 'Your goal',
       subtitle:
         goal === 'maintain' ? 'To maintain your weight' : `To ${goal} ${formatMass(rateKgPerWeek, units)} a week`,
-      value: formatSignedNumber(calculateGoalOffsetKcal(profile)),
+      value: formatSignedNumber(goalKcal - tdeeKcal),
     },
     {
       title: 'Adaptive target',

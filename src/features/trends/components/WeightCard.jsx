@@ -10,12 +10,13 @@ import {
 import { round } from 'es-toolkit';
 import Weight from 'lucide-react-native/icons/weight';
 import { useState } from 'react';
+import { FigureCard } from '@/features/reviews';
 import { WeighInSheet } from '@/features/weight';
 import { Button, ChoiceGroup, MessageCard } from '@/shared/components';
 import { useProfile } from '@/shared/hooks';
 import { colors } from '@/shared/theme';
+import { createChangePill } from '../changePill';
 import { WeightChart } from '../charts/WeightChart';
-import { ChartCard } from './ChartCard';
 import { FigureTile, FigureTileRow } from './FigureTile';
 
 const PERIOD_OPTIONS = [
@@ -33,12 +34,12 @@ function summarizeTrend(trendDays, units) {
   const roundTrend = ({ trendKg }) => round(convertFromKg(trendKg, units), 1);
   return {
     summary: `The trend was ${formatMass(firstDay.trendKg, units, 1)} on ${formatCalendarDate(firstDay.date)}`,
-    change: {
+    pill: createChangePill({
       value: roundTrend(trendDays.at(-1)) - roundTrend(firstDay),
       decimalCount: 1,
       unit: units,
       color: colors.weight,
-    },
+    }),
   };
 }
 
@@ -71,7 +72,7 @@ function WeightChartCard({ weighIns, trendPoints, today, logButton }) {
   const latestWeighIn = days.flatMap((day) => day.weighIns).at(-1);
 
   return (
-    <ChartCard title="Weight" {...summarizeTrend(trendDays, units)}>
+    <FigureCard title="Weight" {...summarizeTrend(trendDays, units)}>
       {latestWeighIn ? (
         <>
           <LatestFigures trendKg={trendDays.at(-1)?.trendKg} weighIn={latestWeighIn} units={units} today={today} />
@@ -81,7 +82,7 @@ function WeightChartCard({ weighIns, trendPoints, today, logButton }) {
         logButton
       )}
       <ChoiceGroup isLabelHidden label="Period" options={PERIOD_OPTIONS} value={dayCount} onChange={setDayCount} />
-    </ChartCard>
+    </FigureCard>
   );
 }
 

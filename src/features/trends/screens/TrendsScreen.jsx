@@ -23,13 +23,14 @@ const LINKS = [
 
 const TrendCards = memo(function TrendCards({ estimate, dailyIntakes, weighIns, targetsHistory, fromDate, today }) {
   const intakeDays = listIntakeDays({ dailyIntakes, targetsHistory, fromDate, today });
+  const estimateDays = intakeDays.filter(({ date }) => date < today);
 
   return (
     <>
       <TargetsCard estimate={estimate} targetsHistory={targetsHistory} today={today} />
       <WeightCard weighIns={weighIns} trendPoints={estimate.trendPoints} today={today} />
-      <EnergyBalanceCard estimate={estimate} days={intakeDays.filter(({ date }) => date < today)} />
-      <CaloriesCard days={intakeDays.filter(({ date }) => date > fromDate)} />
+      <EnergyBalanceCard estimate={estimate} days={estimateDays} />
+      <CaloriesCard days={intakeDays.filter(({ date }) => date > fromDate)} estimateDays={estimateDays} />
     </>
   );
 });

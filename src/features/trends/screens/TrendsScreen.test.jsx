@@ -123,6 +123,17 @@ describe('the calorie chart', () => {
     expect(screen.getByText('+75 kcal vs target')).toBeOnTheScreen();
   });
 
+  test('states the same average as the energy balance', async () => {
+    const records = buildSteadyRecords(28);
+    await openTrends({
+      ...records,
+      foodEntries: [...records.foodEntries, buildQuickAdd({ date: '2026-12-15', kcal: 280 })],
+    });
+
+    expect(await screen.findByText(/^Eating 2,760,/)).toBeOnTheScreen();
+    expect(screen.getByText('Average 2,760 kcal over 28 fully logged days')).toBeOnTheScreen();
+  });
+
   test('follows a deletion and its Undo', async () => {
     await openTrends({ foodEntries: [300, 500, 700].map((kcal) => buildQuickAdd({ kcal })) });
     await openTab('Today');
