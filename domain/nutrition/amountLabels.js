@@ -11,14 +11,19 @@ export function formatPortionUnit({ label }, count) {
   return unit && count > 1 ? unit.replace(UNIT_NOUN_PATTERN, (_, prefix, noun) => prefix + pluralizeWord(noun)) : unit;
 }
 
-/** "40 g", "2 slices · 50 g" or "2 × 1/2 cup · 158 g". Returns null for a quick add, which has no weight. */
-export function formatAmount({ grams, portion }) {
-  if (grams === null) return null;
-  const weight = `${formatNumber(grams, 1)} g`;
-  if (!portion) return weight;
+/** "40 g", "2 slices" or "2 × 1/2 cup": the amount in the unit that it was logged in. */
+export function formatShortAmount({ grams, portion }) {
+  if (!portion) return `${formatNumber(grams, 1)} g`;
 
   const count = grams / portion.grams;
   const countText = formatNumber(count, 2);
-  if (countText === '1') return `${portion.label} · ${weight}`;
-  return `${countText} ${formatPortionUnit(portion, count) ?? `× ${portion.label}`} · ${weight}`;
+  if (countText === '1') return portion.label;
+  return `${countText} ${formatPortionUnit(portion, count) ?? `× ${portion.label}`}`;
+}
+
+/** "40 g" or "2 slices · 50 g". Returns null for a quick add, which has no weight. */
+export function formatAmount({ grams, portion }) {
+  if (grams === null) return null;
+  const weight = formatShortAmount({ grams });
+  return portion ? `${formatShortAmount({ grams, portion })} · ${weight}` : weight;
 }

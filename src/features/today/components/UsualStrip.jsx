@@ -1,4 +1,10 @@
-import { createAmountFields, createEntryFields, formatAmount, getDefaultAmount, toLocalTime } from '@plateline/domain';
+import {
+  createAmountFields,
+  createEntryFields,
+  formatShortAmount,
+  getDefaultAmount,
+  toLocalTime,
+} from '@plateline/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
@@ -9,7 +15,7 @@ import { formatEntryLabel, formatTotalKcal } from '../entryLabels';
 import { useEntryActions } from '../hooks/useEntryActions';
 import { useUsualFoods } from '../hooks/useUsualFoods';
 
-const MAX_TILE_WIDTH = 168;
+const MAX_TILE_WIDTH = 180;
 
 function UsualFoodTile({ food, amount, onPress }) {
   const { fontScale } = useWindowDimensions();
@@ -25,8 +31,8 @@ function UsualFoodTile({ food, amount, onPress }) {
         {food.name}
       </Text>
       <View style={styles.footer}>
-        <Text style={styles.amount}>
-          {formatAmount(entry)} · {formatTotalKcal([entry])}
+        <Text numberOfLines={1} style={styles.amount}>
+          {formatTotalKcal([entry])} · {formatShortAmount(entry)}
         </Text>
         <View style={styles.icons}>
           {food.usual && (
