@@ -174,19 +174,19 @@ describe('the history', () => {
 
   test('reads older months only on demand', async () => {
     const { services, restartApp } = await renderWithWeighIns(
-      ...listDates('2025-01-20', '2025-04-30').map((date) => ({ date, updatedAt: `${date}T07:00:00Z` })),
+      ...listDates('2024-08-20', '2025-04-30').map((date) => ({ date, updatedAt: `${date}T07:00:00Z` })),
     );
     await restartApp();
     const multiGet = jest.spyOn(services.storage, 'multiGet');
-    const hasReadFebruary = () => multiGet.mock.calls.flat(2).some((key) => key.endsWith('weighIns/2025-02'));
+    const hasReadSeptember = () => multiGet.mock.calls.flat(2).some((key) => key.endsWith('weighIns/2024-09'));
     await openTab('Trends');
     await tapControl('Weigh-ins');
     await findButton('Show older weigh-ins');
-    expect(hasReadFebruary()).toBe(false);
+    expect(hasReadSeptember()).toBe(false);
 
     await tapControl('Show older weigh-ins');
 
-    await waitFor(() => expect(hasReadFebruary()).toBe(true));
+    await waitFor(() => expect(hasReadSeptember()).toBe(true));
   });
 });
 
