@@ -105,6 +105,19 @@ test('stops listening in the background', async () => {
   expect(await journal.listRecords('foodEntries')).toEqual([]);
 });
 
+test('a stale push adopts the server’s record without a pull', async () => {
+  const server = createServer({
+    foodEntries: [buildEntry({ id: 'entry', time: '12:00', updatedAt: '2027-01-12T11:00:00.000Z' })],
+  });
+  const { journal, sync, deviceStatus } = await connectPhone(server, { isOnline: false });
+  await storeRecords(journal, 'foodEntries', [buildEntry({ id: 'entry', time: '09:00' })]);
+
+  deviceStatus.setState({ isOnline: true, isForeground: false });
+  await sync.pushPending();
+
+  expect(await journal.listRecords('foodEntries')).toMatchObject([{ time: '12:00' }]);
+});
+
 describe('a refused record', () => {
   let server;
   let phone;

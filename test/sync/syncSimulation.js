@@ -7,8 +7,7 @@ import { limitWrites, openTestJournal, waitUntilIdle } from '../support/testJour
 
 /**
  * Two phones on the real storage and sync code, and a server writer. Each key of `commands` is one kind of event.
- * `durableVersions` collects every version that a phone stored or the server accepted, and `edits` each phone write
- * with the version that it replaced.
+ * `durableVersions` collects every version that a phone stored or the server accepted.
  */
 export async function createSyncSimulation(clockSkewsMs) {
   let nowMs = Date.parse(NOW);
@@ -16,7 +15,6 @@ export async function createSyncSimulation(clockSkewsMs) {
   let idCount = 0;
   const createId = () => `id-${(idCount += 1)}`;
   const durableVersions = [];
-  const edits = [];
   // A server timestamp can precede its commit, so stamps arrive out of order.
   const server = createMemoryServer({ clock: { now: () => new Date(nowMs - stampLagMs) } });
   const devices = clockSkewsMs.map((skewMs) => ({
@@ -53,17 +51,21 @@ export async function createSyncSimulation(clockSkewsMs) {
 
   const commands = {
     async writeOnPhone({ phone: { journal } }, { fields }) {
-      let previous;
-      function when(current) {
-        previous = current;
-        return true;
-      }
-      const { records } = await journal.writeRecords([{ collection: 'foodEntries', fields: buildEntry(fields), when }]);
-      edits.push({ previous, next: records[0] });
+      const { records } = await journal.writeRecords([{ collection: 'foodEntries', fields: buildEntry(fields) }]);
       journal.flush().then((isStored) => isStored && durableVersions.push(...records));
     },
+    /** With equal clocks, the two versions have the same `updatedAt`. */
+    writeOnBothPhones: (_device, step) => Promise.all(devices.map((device) => commands.writeOnPhone(device, step))),
     async writeOnServer(_device, { fields }) {
       durableVersions.push(await server.writeRecord('foodEntries', buildEntry(fields)));
+    },
+    /** The first write is older than the overlap of a pull that starts at the second. */
+    async catchUpAfterOutage(device, { fields }) {
+      device.phone.setOnline(false);
+      await commands.writeOnServer(device, { fields });
+      nowMs += 600_000;
+      await commands.writeOnServer(device, { fields: { ...fields, id: createId() } });
+      device.phone.setOnline(true);
     },
     goOffline: ({ phone }) => phone.setOnline(false),
     goOnline: ({ phone }) => phone.setOnline(true),
@@ -120,7 +122,7 @@ export async function createSyncSimulation(clockSkewsMs) {
       position: null,
       limit: Infinity,
     });
-    return { phoneStates, serverVersions, durableVersions, edits };
+    return { phoneStates, serverVersions, durableVersions };
   }
 
   for (const device of devices) await launchDevice(device);
