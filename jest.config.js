@@ -9,12 +9,13 @@ const PHONE_DIRECTORIES = '{src/!(storage|sync),test/acceptance}';
 const commonConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/functions/dist'],
-  setupFilesAfterEnv: ['<rootDir>/test/config/setupTests.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/config/setupXhr.js', '<rootDir>/test/config/setupTests.js'],
 };
 
 const nodeConfig = {
   ...commonConfig,
   testEnvironment: 'node',
+  resolver: '<rootDir>/test/config/nodeResolver.js',
   transform: {
     '\\.jsx?$': [
       'babel-jest',
@@ -30,7 +31,7 @@ function createPhoneConfig(platform) {
   return {
     ...commonConfig,
     preset: `jest-expo/${platform}`,
-    resolver: '<rootDir>/test/config/resolver.js',
+    resolver: '<rootDir>/test/config/phoneResolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/config/setupPhone.js'],
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|react-freeze|nanoid))',

@@ -1,4 +1,5 @@
 const resolveWithWorklets = require('react-native-worklets/jest/resolver');
+const resolveForNode = require('./nodeResolver');
 
 // Firebase's React Native build needs XMLHttpRequest, and the icon library's is an untranspiled ES module.
 const NODE_BUILD_PATTERN = /^(@?firebase|lucide-react-native)(\/|$)/;
@@ -14,6 +15,7 @@ function selectNativeEntry(manifest) {
 }
 
 module.exports = function resolveModule(request, options) {
+  if (request === '@firebase/firestore') return resolveForNode(request, options);
   const needsNodeBuild = NODE_BUILD_PATTERN.test(request) || NODE_IMPORTER_PATTERN.test(options.basedir);
   const conditions = needsNodeBuild ? ['node', 'require', 'default'] : options.conditions;
   return resolveWithWorklets(request, { ...options, conditions, packageFilter: selectNativeEntry });
