@@ -9,7 +9,7 @@ const PHONE_DIRECTORIES = '{src/!(storage|sync),test/acceptance}';
 const commonConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/functions/dist'],
-  setupFilesAfterEnv: ['<rootDir>/test/config/setupXhr.js', '<rootDir>/test/config/setupTests.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/config/setupHttp.js', '<rootDir>/test/config/setupTests.js'],
 };
 
 const nodeConfig = {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp } from 'firebase/app';
+import { setLogLevel } from 'firebase/firestore';
 import { createBackendServices } from '@/services/firebase/backendServices';
 import { adminAuth, adminFirestore, importRecords } from '../../dev/emulatorAdmin';
 import { connectEmulatorClient } from '../../dev/emulatorClient';
@@ -7,6 +8,9 @@ import { setServerClock } from '../../dev/serverClock';
 import { createOffsetClock } from '../../dev/standIns/clock';
 import { createServerJournal } from '../../functions/src/journal/serverJournal';
 import { buildAccountRecords, NOW } from './builders';
+
+// The SDK logs a warning for each request that it retries, such as a transaction that met a concurrent write.
+setLogLevel('silent');
 
 const clientApps = [];
 const serverClock = createOffsetClock();
