@@ -1,5 +1,5 @@
 // Bundles the production functions, including @plateline/domain, into functions/dist for `firebase deploy`.
-import { readFile, writeFile } from 'node:fs/promises';
+import { copyFile, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pick } from 'es-toolkit';
 import { build } from 'esbuild';
@@ -25,3 +25,8 @@ const manifest = {
   dependencies: pick(dependencies, external),
 };
 await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
+
+// The Firebase CLI reads settings from the .env files in the directory that it deploys.
+const settingsFileNames = (await readdir(functionsDirectory)).filter((name) => name.startsWith('.env'));
+for (const name of settingsFileNames)
+  await copyFile(path.join(functionsDirectory, name), path.join(outputDirectory, name));
