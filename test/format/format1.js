@@ -1,0 +1,13 @@
+// One journal as release 1.0.0 stored it. Never edit the two JSON files: a change of format needs a migration instead.
+import { createMemoryStorage } from '../support/memoryStorage.js';
+import documentsByPath from './format1Firestore.json';
+import valuesByKey from './format1Phone.json';
+
+export { documentsByPath, valuesByKey };
+export const USER_ID = 'test-user';
+// The fixture holds the hash of this token.
+export const PAIRING_TOKEN = 'plateline_format-1-test-token';
+
+export function createFormat1Storage() {
+  return createMemoryStorage(new Map(Object.entries(valuesByKey).map(([key, value]) => [key, JSON.stringify(value)])));
+}
