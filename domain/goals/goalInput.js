@@ -9,7 +9,7 @@ const MIN_RATE_KG = 0.04;
 // LIMITS.proteinGPerKg per unit of body weight, rounded inwards.
 const PROTEIN_RANGES = { kg: LIMITS.proteinGPerKg, lb: { min: 0.23, max: 1.58 } };
 
-export function getProteinPerUnit(proteinGPerKg, units) {
+function getProteinPerUnit(proteinGPerKg, units) {
   return proteinGPerKg * convertToKg(1, units);
 }
 

@@ -5,7 +5,7 @@ const ASSUMED_ACTIVITY_FACTOR = 1.5;
 const SEX_OFFSET_KCAL = { f: -161, m: 5 };
 
 /** Mifflin-St Jeor. Only onboarding's editable guess uses it; adaptive targets never do. */
-export function guessExpenditureKcal({ sex, heightCm, weightKg }) {
+function guessExpenditureKcal({ sex, heightCm, weightKg }) {
   return (10 * weightKg + 6.25 * heightCm - 5 * ASSUMED_AGE_YEARS + SEX_OFFSET_KCAL[sex]) * ASSUMED_ACTIVITY_FACTOR;
 }
 

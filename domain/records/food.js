@@ -13,7 +13,7 @@ const entryMacroSchema = z
   .max((LIMITS.macrosPer100g.max * LIMITS.grams.max) / 100)
   .nullable();
 
-export const per100gSchema = z.object({
+const per100gSchema = z.object({
   kcal: createRangeSchema(LIMITS.kcalPer100g),
   proteinG: macroPer100gSchema,
   carbG: macroPer100gSchema,
@@ -21,7 +21,7 @@ export const per100gSchema = z.object({
 });
 
 // `grams` is the weight of one portion; an entry holds `entry.grams / portion.grams` portions.
-export const portionSchema = z.object({ label: nameSchema, grams: z.number().positive().max(LIMITS.grams.max) });
+const portionSchema = z.object({ label: nameSchema, grams: z.number().positive().max(LIMITS.grams.max) });
 
 export const foodSchema = createRecordSchema({
   source: z.enum(['fdc', 'custom']),

@@ -4,7 +4,7 @@ import { createRangeSchema, createRecordSchema } from './fields.js';
 
 export const unitsSchema = z.enum(['kg', 'lb']);
 export const sexSchema = z.enum(['f', 'm']);
-export const goalSchema = z.enum(['lose', 'maintain', 'gain']);
+const goalSchema = z.enum(['lose', 'maintain', 'gain']);
 
 export const profileSchema = createRecordSchema({
   units: unitsSchema,

@@ -10,7 +10,7 @@ export function buildMessage(fields) {
 }
 
 /** A mock of the `coach` callable that stores the message and the reply "Noted <text>". */
-export function createCoachMock() {
+function createCoachMock() {
   return jest.fn(async ({ id, text }, { server }) => {
     await server.writeRecord('messages', { ...MESSAGE_FIELDS, id, role: 'user', text });
     await server.writeRecord('messages', { ...MESSAGE_FIELDS, id: `${id}-reply`, text: `Noted ${text}`, read: false });
