@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetBackdrop, BottomSheetFooter, BottomSheetScrollV
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { createContext, useContext, useId } from 'react';
+import { createContext, useContext, useId, useState } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +13,7 @@ import { useSheetRegistration } from './SheetProvider';
 
 export const IsInSheetContext = createContext(false);
 // BottomSheet remounts its footer when `footerComponent` changes, so a fixed component reads the content from here.
-const FooterContentContext = createContext(null);
+const FooterContext = createContext(null);
 
 function Backdrop(backdropProps) {
   return (
@@ -28,14 +28,16 @@ function Backdrop(backdropProps) {
 }
 
 function Footer(footerProps) {
-  const content = useContext(FooterContentContext);
+  const { content, onLayout } = useContext(FooterContext);
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const paddingBottom = (isKeyboardVisible ? 0 : insets.bottom) + spacing.md;
 
   return (
     <BottomSheetFooter {...footerProps}>
-      <View style={[styles.footer, { paddingBottom }]}>{content}</View>
+      <View style={[styles.footer, { paddingBottom }]} onLayout={onLayout}>
+        {content}
+      </View>
     </BottomSheetFooter>
   );
 }
@@ -43,6 +45,8 @@ function Footer(footerProps) {
 function SheetDialog({ title, subtitle, accessory, footer, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const handleFooterLayout = (event) => setFooterHeight(event.nativeEvent.layout.height);
   useSheetRegistration();
 
   return (
@@ -53,7 +57,7 @@ function SheetDialog({ title, subtitle, accessory, footer, onClose, children }) 
       onAccessibilityEscape={onClose}
       style={styles.overlay}
     >
-      <FooterContentContext value={footer}>
+      <FooterContext value={{ content: footer, onLayout: handleFooterLayout }}>
         <BottomSheet
           accessible={false}
           enablePanDownToClose
@@ -66,7 +70,7 @@ function SheetDialog({ title, subtitle, accessory, footer, onClose, children }) 
           handleIndicatorStyle={styles.handle}
           onClose={onClose}
         >
-          <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View style={styles.content}>
               <View style={layoutStyles.row}>
                 <View style={layoutStyles.fill}>
@@ -80,9 +84,11 @@ function SheetDialog({ title, subtitle, accessory, footer, onClose, children }) 
               </View>
               <IsInSheetContext value>{children}</IsInSheetContext>
             </View>
+            {/* The library's own footer margin is padding, whose change a browser does not report as a new size. */}
+            <View style={{ height: footerHeight }} />
           </BottomSheetScrollView>
         </BottomSheet>
-      </FooterContentContext>
+      </FooterContext>
     </View>
   );
 }
