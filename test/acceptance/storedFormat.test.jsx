@@ -22,5 +22,5 @@ test('a rest timer that ran in format 1 resumes', async () => {
   await openTab('Training');
   await tapControl('Resume workout');
 
-  expect(await screen.findByText('Set 1/5')).toBeOnTheScreen();
+  expect(await screen.findByText('Set 1/3')).toBeOnTheScreen();
 });
