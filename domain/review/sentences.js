@@ -8,6 +8,7 @@ import { calculateShortfallKcal, calculateSurplusKcal } from './kcalGaps.js';
 import { toMidSentenceCase } from './names.js';
 
 const MAX_NAMED_DAY_COUNT = 3;
+const MIN_NOTABLE_CHANGE_KCAL = 25;
 const FLOOR_KCAL = LIMITS.targetKcal.min;
 
 /** "Monday, Tuesday and Friday", or "5 days" when there are too many to name. `days` has at least two items. */
@@ -81,7 +82,8 @@ export function describeFollowTarget({ targets: { oldTargets, newTargets, calcul
   if (!calculation) return `Keep going at ${target} while your logs and weigh-ins build up enough to adjust it.`;
 
   const changeKcal = newTargets.kcal - oldTargets.kcal;
-  if (changeKcal === 0) return `Keep going at ${target}, with ${formatNumber(newTargets.proteinG)} g of protein.`;
+  if (Math.abs(changeKcal) < MIN_NOTABLE_CHANGE_KCAL)
+    return `Keep going at ${target}, with ${formatNumber(newTargets.proteinG)} g of protein.`;
   return `Follow your new target of ${target}, ${Math.abs(changeKcal)} ${changeKcal > 0 ? 'more' : 'less'} than before.`;
 }
 

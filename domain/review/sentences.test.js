@@ -88,6 +88,12 @@ test.each([
   expect(reviewJournal(options).review.change).toBe(expected);
 });
 
+test('advises keeping going when the target moves by only a few kcal', () => {
+  const { review } = reviewJournal({ targetKcal: 2192, profile: { goal: 'maintain' } });
+
+  expect(review.change).toBe('Keep going at 2,200 kcal a day, with 144 g of protein.');
+});
+
 test.each([
   [1480, 'Trim about 250 kcal'],
   [1030, 'about 200 kcal each day'],
