@@ -3,13 +3,14 @@ import { useCoachDelivery } from '@/features/coach';
 import { useHealthSync } from '@/features/health';
 import { useReviewSchedule } from '@/features/reviews';
 import { usePurchaseSync } from '@/features/subscription';
-import { useRestNotificationTaps } from '@/features/training';
+import { useRestCancellation, useRestNotificationTaps } from '@/features/training';
 
 /** Work that runs whichever screen is open. */
 export function BackgroundTasks() {
   useRefusalToast();
   useTimeZoneSync();
   useReviewSchedule();
+  useRestCancellation();
   useRestNotificationTaps();
   useCoachDelivery();
   useHealthSync();

@@ -14,3 +14,4 @@ export const trainingScreens = {
   Programs: ProgramsScreen,
   ProgramEditor: ProgramEditorScreen,
 };
+export { useRestCancellation } from './hooks/useRestControls';

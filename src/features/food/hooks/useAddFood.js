@@ -1,6 +1,5 @@
 import { formatNounCount, formatNumber } from '@plateline/domain';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { formatTotalKcal } from '../foodLabels';
 import { useDatabaseSearch } from './useDatabaseSearch';
 import { useDraft } from './useDraft';
@@ -24,19 +23,13 @@ export function useAddFood() {
   const database = useDatabaseSearch(query.items.map(({ name }) => name));
   const draft = useDraft({ items: mode === 'draft' ? query.items : [], savedFoods, database });
 
-  function openSheet(nextSheet) {
-    // A sheet moves above the keyboard only for a field of its own.
-    Keyboard.dismiss();
-    setSheet(nextSheet);
-  }
-
   function getDraftAction({ rows }) {
     const title = `Log ${formatNounCount(rows.length, 'food')}`;
     if (rows.some(({ food, error }) => !food || error)) return { title, disabled: true };
 
     const unweighedRow = rows.find(({ amount }) => !amount);
     if (unweighedRow)
-      return { title: 'Set the amount', onPress: () => openSheet({ type: 'draftAmount', row: unweighedRow }) };
+      return { title: 'Set the amount', onPress: () => setSheet({ type: 'draftAmount', row: unweighedRow }) };
     return { title: `${title} · ${formatTotalKcal(rows)} kcal`, onPress: () => meal.finishWithFoods(rows) };
   }
 
@@ -64,7 +57,7 @@ export function useAddFood() {
     draft,
     primaryAction: getPrimaryAction(),
     sheet,
-    openSheet,
+    openSheet: setSheet,
     closeSheet: () => setSheet(null),
   };
 }

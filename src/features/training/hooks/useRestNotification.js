@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDeviceStatus } from '@/shared/hooks';
 import { useJournal, useServices } from '@/shared/state';
-import { REST_TIMER_ID, useRestCancellation } from './useRestControls';
+import { REST_TIMER_ID } from './useRestControls';
 
 const PERMISSION_REQUESTED_NAME = 'hasRequestedRestPermission';
 
@@ -52,7 +52,6 @@ export function useRestNotificationTaps() {
   const journal = useJournal();
   const navigation = useNavigation();
   const { notifications } = useServices();
-  useRestCancellation();
 
   useEffect(
     () =>
