@@ -1,7 +1,7 @@
 import { attemptAsync } from 'es-toolkit';
 import { HttpsError } from 'firebase-functions/https';
 import { createServerJournal } from '../journal/serverJournal.js';
-import { consumeRateLimit } from '../rateLimit.js';
+import { incrementRateLimit } from '../rateLimit.js';
 import { findActiveLink, updateLastSeen } from './links.js';
 import { findPairingToken, isPairingToken } from './pairingTokens.js';
 
@@ -26,10 +26,12 @@ export function createAuthentication(dependencies, findAccessToken) {
 
     const { userId, linkId } = grant;
     const context = { ...dependencies, userId, journal: createServerJournal({ ...dependencies, userId }) };
+    const assertWithinLimit = await incrementRateLimit(context, { key: `agentLink/${linkId}`, ...LINK_RATE_LIMIT });
+    // These documents share one round trip.
     const [link, profile, [rateLimitError]] = await Promise.all([
       findActiveLink(context.journal, linkId),
       context.journal.getRecord('profile', userId),
-      attemptAsync(() => consumeRateLimit(context, { key: `agentLink/${linkId}`, ...LINK_RATE_LIMIT })),
+      attemptAsync(() => assertWithinLimit(context.journal.fetchSnapshot)),
     ]);
     if (!link) throw new HttpsError('unauthenticated', INVALID_TOKEN_MESSAGE);
     if (rateLimitError) throw rateLimitError;

@@ -11,7 +11,8 @@ export const SERVER_WRITER_ID = 'server';
 /** One user's journal on the server. Every server write to it is a `writeRecord` in one of its transactions. */
 export function createServerJournal({ firestore, clock, userId }) {
   const userReference = getUserReference(firestore, userId);
-  const directReader = createRecordReader(userReference, createSnapshotFetcher(firestore));
+  const fetchLatestSnapshot = createSnapshotFetcher(firestore);
+  const directReader = createRecordReader(userReference, fetchLatestSnapshot);
 
   function createRecordWriter(writeDocument) {
     // Consecutive milliseconds make `createdAt` keep the order of the writes.
@@ -88,5 +89,11 @@ export function createServerJournal({ firestore, clock, userId }) {
     return (await refineQuery(userReference.collection(collection)).count().get()).data().count;
   }
 
-  return { ...directReader, countDocuments, runTransaction, runOptimisticTransaction };
+  return {
+    ...directReader,
+    fetchSnapshot: fetchLatestSnapshot,
+    countDocuments,
+    runTransaction,
+    runOptimisticTransaction,
+  };
 }
