@@ -45,7 +45,8 @@ test.each([
 );
 
 test.each([
-  [['met', 'met', 'met', 'met', 'met'], 'done', 0],
+  [['met', 'met', 'met', 'met', 'met'], 'done', 9],
+  [['skipped', 'skipped', 'skipped', 'met'], 'done', 3],
   [['met', 'met', 'met', 'met', 'met'], 'active', 9],
   [['skipped', 'skipped', 'skipped', 'met'], 'active', 3],
 ])('the day after the sessions %j in state %s is found from %d sets', async (outcomes, state, setCount) => {

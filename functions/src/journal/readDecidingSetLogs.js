@@ -7,7 +7,7 @@ import {
   listProgramSessions,
   listSlotSessions,
 } from '@plateline/domain';
-import { difference, takeWhile, uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import { readHistorySetLogs, readSessionSetLogs } from './readTraining.js';
 
 // A history is `{ sessions, isConclusive(session, setLogs) }`, newest first. A finished session that is conclusive makes
@@ -16,12 +16,11 @@ import { readHistorySetLogs, readSessionSetLogs } from './readTraining.js';
 // Two short sessions lower the load, so the latest three nearly always include one that met its prescription.
 const RECENT_SESSION_COUNT = 3;
 
-/** The next day follows the latest program session that is done, or that was left open with a set. */
+/** The next day follows the latest finished program session with a set. Any session left open may be in progress. */
 export function createRotationHistory({ program, sessions }) {
   const programSessions = listProgramSessions(program, sessions);
-  const lastDoneSession = programSessions.find(({ state }) => state === 'done');
   return {
-    sessions: takeWhile(sessions, (session) => session !== lastDoneSession).filter(({ state }) => state === 'active'),
+    sessions: sessions.filter((session) => programSessions.includes(session) || session.state === 'active'),
     isConclusive: (session, setLogs) => programSessions.includes(session) && findLastSet(session, setLogs) !== null,
   };
 }
