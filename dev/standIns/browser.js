@@ -22,6 +22,12 @@ export function createBrowserServices() {
     '<style>svg { flex-shrink: 0 } textarea { field-sizing: content }</style>',
   );
 
+  // react-native-svg spells this attribute in a way that React DOM reports as an error, although it works.
+  const logError = console.error;
+  console.error = (...parts) => {
+    if (!parts.includes('transform-origin')) logError(...parts);
+  };
+
   return {
     files: { shareTextFile: async (file) => downloadTextFile(file) },
     system: { ...system, shareText: system.copyText, openSettings: async () => {}, setKeepAwake: async () => {} },
