@@ -27,6 +27,7 @@ const EXPECTED_USAGE_DESCRIPTIONS = [
   'NSHealthShareUsageDescription',
   'NSHealthUpdateUsageDescription',
   // The development client adds this, and its build phase removes it from release builds.
+  'NSLocalNetworkUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 const EXPECTED_ENTITLEMENTS = ['com.apple.developer.healthkit'];
