@@ -7,7 +7,7 @@ import { listForeignWeighIns } from './sharedScale.js';
 export const MEDIAN_RADIUS_DAYS = 14;
 export const CONFIRMATION_WINDOW_DAYS = 28;
 
-export function sortWeighIns(weighIns) {
+function sortWeighIns(weighIns) {
   return sortBy(weighIns, ['date', 'time', 'createdAt']);
 }
 

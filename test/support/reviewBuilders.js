@@ -2,8 +2,7 @@ import { createReview, findActiveProgram, findEarliestDate, getWeekday, shiftDat
 import { range } from 'es-toolkit';
 import { buildFood, buildProfile, buildQuickAdd, buildRecord, buildTargets, buildWeighIn } from './builders.js';
 
-export const REVIEW_SUNDAY = '2027-01-10';
-export const REVIEW_WEEK_START = '2027-01-03';
+const REVIEW_SUNDAY = '2027-01-10';
 // 17:59 and 18:01 on that Sunday in the default zone.
 export const BEFORE_REVIEW = '2027-01-10T16:59:00.000Z';
 export const AFTER_REVIEW = '2027-01-10T17:01:00.000Z';

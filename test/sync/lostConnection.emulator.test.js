@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once, range } from 'es-toolkit';
 import { deleteApp } from 'firebase/app';
-import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore';
+import { connectFirestoreEmulator } from 'firebase/firestore';
 import { createBackendServices } from '@/services/firebase/backendServices';
 import { startReconnecting } from '@/services/firebase/reconnection';
 import { connectEmulatorClient } from '../../dev/emulatorClient.js';
@@ -12,9 +12,6 @@ import { startPhone } from '../support/simulatedPhone.js';
 import { storeRecords } from '../support/testJournal.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { startTcpProxy } from './tcpProxy.js';
-
-// The SDK logs each lost connection as an error.
-setLogLevel('silent');
 
 let proxy;
 let client;

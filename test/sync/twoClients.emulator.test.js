@@ -54,7 +54,6 @@ test('a new client pages in a history longer than one page', async () => {
 });
 
 test('a write that the rules refuse is marked failed', async () => {
-  jest.spyOn(console, 'warn').mockImplementation(() => {});
   const { journal, sync } = await signInPhone(await createEmulatorAccount());
 
   await storeRecords(journal, 'entitlements', [buildEntitlement()]);
