@@ -1,4 +1,4 @@
-import { formatCalendarDate } from '@plateline/domain';
+import { formatCalendarDate, formatNounCount } from '@plateline/domain';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useStore } from 'zustand';
@@ -7,10 +7,6 @@ import { isBackfilling } from '@/sync';
 import { useDeviceStatus } from '../hooks';
 import { useAccount } from '../state';
 import { Banner } from './Banner';
-
-function formatChangeCount(count) {
-  return count === 1 ? '1 change' : `${count} changes`;
-}
 
 /** Shows the most urgent storage or sync condition, and nothing when there is none. */
 export function SyncBanner() {
@@ -54,7 +50,7 @@ export function SyncBanner() {
     return (
       <Banner
         tone="error"
-        message={`Your account refused ${formatChangeCount(failedCount)}, kept on this phone only.`}
+        message={`Your account refused ${formatNounCount(failedCount, 'change')}, kept on this phone only.`}
         actionLabel="Try again"
         onAction={sync.retry}
       />
@@ -62,7 +58,9 @@ export function SyncBanner() {
   }
   if (!isOnline || syncError) {
     const detail =
-      unsentItems.length > 0 ? `${formatChangeCount(unsentItems.length)} will sync later.` : 'Logging still works.';
+      unsentItems.length > 0
+        ? `${formatNounCount(unsentItems.length, 'change')} will sync later.`
+        : 'Logging still works.';
     return (
       <Banner icon={CloudOff} message={`${isOnline ? 'Can’t reach your account.' : 'You’re offline.'} ${detail}`} />
     );

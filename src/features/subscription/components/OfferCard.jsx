@@ -1,3 +1,4 @@
+import { formatNounCount } from '@plateline/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, Text, View } from 'react-native';
@@ -6,13 +7,9 @@ import { useDeviceStatus } from '@/shared/hooks';
 import { useServices } from '@/shared/state';
 import { colors, layoutStyles, spacing, textStyles } from '@/shared/theme';
 
-function formatTrialLength({ count, unit }) {
-  return `${count} ${unit}${count === 1 ? '' : 's'}`;
-}
-
 function PlanCard({ offer: { monthlyPrice, trial }, storeName }) {
   const firstCharge = trial
-    ? `Free for ${formatTrialLength(trial)}, then ${monthlyPrice} is charged through ${storeName}.`
+    ? `Free for ${formatNounCount(trial.count, trial.unit)}, then ${monthlyPrice} is charged through ${storeName}.`
     : `${monthlyPrice} is charged today through ${storeName}.`;
 
   return (
@@ -21,7 +18,7 @@ function PlanCard({ offer: { monthlyPrice, trial }, storeName }) {
         <Text role="heading" style={textStyles.heading}>
           Monthly plan
         </Text>
-        {trial && <Pill text={`${formatTrialLength(trial)} free`} color={colors.accent} />}
+        {trial && <Pill text={`${formatNounCount(trial.count, trial.unit)} free`} color={colors.accent} />}
       </View>
       <View accessible style={styles.price}>
         <Text style={textStyles.numberHero}>{monthlyPrice}</Text>
