@@ -1,6 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 /** Holds back leaving the screen while `hasUnsavedChanges`, until `confirmDiscard` or `allowLeaving` is called. */
 export function useDiscardGuard(hasUnsavedChanges) {
@@ -13,7 +12,6 @@ export function useDiscardGuard(hasUnsavedChanges) {
     if (isLeavingAllowedRef.current) {
       navigation.dispatch(action);
     } else {
-      Keyboard.dismiss();
       setBlockedAction(action);
     }
   });

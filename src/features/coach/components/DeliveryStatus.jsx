@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import { Button, ConfirmSheet, Pill } from '@/shared/components';
 import { useDeviceStatus } from '@/shared/hooks';
 import { colors, spacing, textStyles } from '@/shared/theme';
@@ -20,11 +20,6 @@ export function DeliveryStatus({ message, isNextToSend }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const canRetry = message.status === 'refused' || (isNextToSend && isOnline);
 
-  function handleDiscard() {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
   if (isAwaitingReply) return <PendingReplyBubble />;
   return (
     <View>
@@ -36,7 +31,7 @@ export function DeliveryStatus({ message, isNextToSend }) {
       <View style={styles.controls}>
         <Pill {...STATUS_PILLS[message.status]} style={styles.pill} />
         {canRetry && <Button isCompact variant="quiet" title="Try again" onPress={retryMessage} />}
-        <Button isCompact variant="quiet" title="Discard" onPress={handleDiscard} />
+        <Button isCompact variant="quiet" title="Discard" onPress={() => setIsConfirming(true)} />
       </View>
       {isConfirming && (
         <ConfirmSheet

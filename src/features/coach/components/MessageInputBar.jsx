@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Camera from 'lucide-react-native/icons/camera';
 import X from 'lucide-react-native/icons/x';
-import { Image, Keyboard, StyleSheet, Text, TextInput, View } from 'react-native';
+import { Image, StyleSheet, Text, TextInput, View } from 'react-native';
 import { FieldFrame, IconButton } from '@/shared/components';
 import { colors, layoutStyles, radius, sizes, spacing, surfaceStyles, textStyles } from '@/shared/theme';
 
@@ -22,17 +22,11 @@ function AttachmentRow({ uri, onRemove }) {
 }
 
 export function MessageInputBar({ draft, onAddPhoto }) {
-  function handleAddPhoto() {
-    // An open keyboard would cover the sheet.
-    Keyboard.dismiss();
-    onAddPhoto();
-  }
-
   return (
     <FieldFrame error={draft.error}>
       {draft.photoUri && <AttachmentRow uri={draft.photoUri} onRemove={draft.removePhoto} />}
       <View style={styles.controls}>
-        <IconButton icon={Camera} label="Attach a photo" onPress={handleAddPhoto} />
+        <IconButton icon={Camera} label="Attach a photo" onPress={onAddPhoto} />
         <TextInput
           multiline
           aria-label="Message"

@@ -12,7 +12,6 @@ import {
 import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { Keyboard } from 'react-native';
 import { z } from 'zod';
 import { useJournalWrite, useProfile, useSchemaForm } from '@/shared/hooks';
 import { useJournal, useServices } from '@/shared/state';
@@ -57,7 +56,6 @@ export function useWeighInForm({ weighIn, date, onDone }) {
     const conflictingWeighIn = changedValues.kg && (await findConflict(journal, { ...baseFields, ...values }));
     if (!conflictingWeighIn) return confirm();
 
-    Keyboard.dismiss();
     return setConfirmation({ kg: values.kg, conflictingWeighIn, confirm });
   }
 
